@@ -3,11 +3,13 @@
 import uuid
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlalchemy import make_url, text
 from sqlmodel import Session, SQLModel
 
+from mauka.api.application import create_app
 from mauka.database import create_database_engine, upgrade_schema
-from mauka.settings import get_settings
+from mauka.settings import Settings, get_settings
 
 
 @pytest.fixture(scope="session")
@@ -42,3 +44,10 @@ def engine(migrated_engine):
 def session(engine):
     with Session(engine) as session:
         yield session
+
+
+@pytest.fixture
+def client(engine, database_url):
+    """An API client, which sees only committed rows."""
+    with TestClient(create_app(Settings(database_url=database_url))) as client:
+        yield client

@@ -1,12 +1,34 @@
-"""Create the localities tables."""
+"""Create the locality table."""
+
+import sqlalchemy as sa
+from alembic import op
 
 revision = "0002"
 down_revision = "0001"
 
 
 def upgrade() -> None:
-    pass
+    op.create_table(
+        "locality",
+        sa.Column("id", sa.String, primary_key=True),
+        sa.Column("import_id", sa.Integer, index=True),
+        sa.Column("name", sa.String, nullable=False),
+        sa.Column("kind", sa.String(20), nullable=False),
+        sa.Column("lat", sa.Float, nullable=False),
+        sa.Column("lng", sa.Float, nullable=False),
+        sa.Column("population", sa.Integer, nullable=False),
+        sa.Column("search_keys", sa.ARRAY(sa.Text), nullable=False),
+    )
+    op.create_index(
+        "ix_locality_location", "locality", [sa.text("point(lng, lat)")], postgresql_using="gist"
+    )
+    op.create_index(
+        "ix_locality_search_keys",
+        "locality",
+        [sa.text("array_to_tsvector(search_keys)")],
+        postgresql_using="gin",
+    )
 
 
 def downgrade() -> None:
-    pass
+    op.drop_table("locality")
