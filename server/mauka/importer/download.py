@@ -1,0 +1,58 @@
+"""Resolves an import source, a path or an HTTP(S) URL, to a local file."""
+
+import tempfile
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path, PurePosixPath
+from urllib.parse import urlsplit
+
+import httpx
+from rich.progress import Progress
+
+DOWNLOAD_TIMEOUT_S = 60
+
+
+class SourceError(Exception):
+    """An import source cannot be used. The message is one line that names the cause."""
+
+
+def is_url(source: str) -> bool:
+    return source.lower().startswith(("http://", "https://"))
+
+
+def get_file_name(source: str) -> str:
+    """Return the last path segment of `source`, without a URL's query string."""
+    return PurePosixPath(urlsplit(source).path).name if is_url(source) else Path(source).name
+
+
+@contextmanager
+def open_source(source: str, progress: Progress) -> Iterator[Path]:
+    """Yield a local path for `source`. A downloaded file is deleted on exit."""
+    if not is_url(source):
+        path = Path(source).expanduser()
+        if not path.is_file():
+            raise SourceError(f"{source} is not a file.")
+        yield path
+        return
+    with tempfile.TemporaryDirectory(prefix="mauka-") as directory:
+        path = Path(directory) / (get_file_name(source) or "download")
+        download_file(source, path, progress)
+        yield path
+
+
+def download_file(url: str, output_path: Path, progress: Progress) -> None:
+    try:
+        with (
+            httpx.stream("GET", url, follow_redirects=True, timeout=DOWNLOAD_TIMEOUT_S) as response,
+            output_path.open("wb") as output_file,
+        ):
+            if not response.is_success:
+                raise SourceError(f"Downloading {url} failed with HTTP {response.status_code}.")
+            byte_count = int(response.headers.get("Content-Length", 0)) or None
+            task_id = progress.add_task(f"Downloading {output_path.name}", total=byte_count)
+            for chunk in response.iter_bytes():
+                output_file.write(chunk)
+                progress.update(task_id, completed=response.num_bytes_downloaded)
+            progress.remove_task(task_id)
+    except (httpx.HTTPError, httpx.InvalidURL, OSError) as error:
+        raise SourceError(f"Downloading {url} failed: {error}") from error
