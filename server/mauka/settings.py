@@ -3,7 +3,7 @@
 from functools import cache
 from pathlib import Path
 
-from pydantic import Field, PositiveInt, ValidationError, field_validator
+from pydantic import Field, PositiveFloat, PositiveInt, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -19,6 +19,8 @@ class Settings(BaseSettings):
     )
 
     database_url: str
+    loan_table_source: str | None = None
+    loan_refresh_hours: PositiveFloat = 24
     rate_limit_per_minute: PositiveInt = Field(
         default=1200, description="Requests from one address to one worker process."
     )

@@ -14,7 +14,7 @@ WORD_SEPARATORS = re.compile(r"[\s\-/()]+")
 
 
 def normalise_name(name: str) -> str:
-    """Return `name` without case, accents, spaces or punctuation: "H.S.R. Layout" is "hsrlayout"."""
+    """Drop case, accents, spaces and punctuation: "H.S.R. Layout" becomes "hsrlayout"."""
     decomposed = IGNORED_MARKS.sub("", unicodedata.normalize("NFKD", name)).casefold()
     characters = (c for c in decomposed if unicodedata.category(c)[0] in KEY_CHARACTER_CLASSES)
     return "".join(characters)[:MAX_KEY_LENGTH]
