@@ -1,14 +1,18 @@
 """The table of named towns and neighbourhoods."""
 
-from sqlalchemy import ARRAY, Column, Enum, Index, Text, column, func
-from sqlmodel import Field, SQLModel
+from sqlalchemy import ARRAY, Index, Text, column, func
+from sqlmodel import Field
 
 from mauka.enums import LocalityKind
 from mauka.geo import create_location_index
+from mauka.tables.map_data import ImportedPlace
 
 
-class LocalityRecord(SQLModel, table=True):
-    """A bundled GeoNames town or an imported OSM place. Queries merge one that is in both."""
+class LocalityRecord(ImportedPlace, table=True):
+    """An OSM place, or a bundled GeoNames town, whose `import_ids` is empty.
+
+    A locality that both sources hold has two rows, which the queries merge.
+    """
 
     __tablename__ = "locality"
     __table_args__ = (
@@ -20,21 +24,6 @@ class LocalityRecord(SQLModel, table=True):
         ),
     )
 
-    id: str = Field(primary_key=True)
-    import_id: int | None = Field(default=None, index=True, description="None for GeoNames.")
-    name: str
-    kind: LocalityKind = Field(
-        sa_column=Column(
-            Enum(
-                LocalityKind,
-                native_enum=False,
-                length=20,
-                values_callable=lambda kinds: [kind.value for kind in kinds],
-            ),
-            nullable=False,
-        )
-    )
-    lat: float
-    lng: float
+    kind: LocalityKind = Field(sa_type=Text)
     population: int = Field(default=0, description="0 when unknown.")
-    search_keys: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
+    search_keys: list[str] = Field(sa_type=ARRAY(Text))

@@ -10,10 +10,10 @@ down_revision = "0001"
 def upgrade() -> None:
     op.create_table(
         "locality",
-        sa.Column("id", sa.String, primary_key=True),
-        sa.Column("import_id", sa.Integer, index=True),
-        sa.Column("name", sa.String, nullable=False),
-        sa.Column("kind", sa.String(20), nullable=False),
+        sa.Column("id", sa.Text, primary_key=True),
+        sa.Column("import_ids", sa.ARRAY(sa.Integer), nullable=False),
+        sa.Column("name", sa.Text, nullable=False),
+        sa.Column("kind", sa.Text, nullable=False),
         sa.Column("lat", sa.Float, nullable=False),
         sa.Column("lng", sa.Float, nullable=False),
         sa.Column("population", sa.Integer, nullable=False),
