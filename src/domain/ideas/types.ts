@@ -128,18 +128,17 @@ export interface ClosureWorking {
 
 export type Level = 'low' | 'usual' | 'high';
 
-/** What contributes most to an idea's demand at a location. */
+/** What best explains an idea's demand at a location. */
 export type DemandDriver =
-  | { type: 'residents'; residentCount: number; apartmentCount: number }
-  | { type: 'places'; group: CustomerGroup; places: NeighbourCount[] }
-  | { type: 'neighbours'; neighbours: NeighbourCount[] }
-  | { type: 'spending'; residentCount: number };
+  | { type: 'residents' | 'spending'; residentCount: number }
+  | { type: 'places' | 'neighbours'; counts: NeighbourCount[] }
+  | { type: 'shortfall'; group: CustomerGroup; people: number };
 
 export type ReasonClause =
   | { factor: 'demand'; level: Level; driver: DemandDriver }
   | { factor: 'gap'; level: Level; competitorCount: number; expectedCount: number }
   | { factor: 'weakness'; level: Level; averageRating: number; ratedCount: number }
-  | { factor: 'budgetFit'; isWithinBudget: boolean };
+  | { factor: 'budgetFit'; level: 'low' | 'high' };
 
 /** The factors with evidence that add most to the score: at most two, the larger first. */
 export type Reason = ReasonClause[];

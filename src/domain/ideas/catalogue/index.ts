@@ -1,14 +1,16 @@
 import { DAILY_NEEDS_IDEAS } from './dailyNeeds';
-import { FOOD_IDEAS } from './food';
+import { EATERIES_IDEAS } from './eateries';
 import { GOODS_AND_SERVICES_IDEAS } from './goodsAndServices';
 import { HEALTH_AND_LEARNING_IDEAS } from './healthAndLearning';
 import { PERSONAL_IDEAS } from './personal';
+import { STREET_FOOD_IDEAS } from './streetFood';
 import type { Range, Trade } from './types';
 
 export * from './types';
 
 const TRADES = {
-  ...FOOD_IDEAS,
+  ...STREET_FOOD_IDEAS,
+  ...EATERIES_IDEAS,
   ...DAILY_NEEDS_IDEAS,
   ...PERSONAL_IDEAS,
   ...HEALTH_AND_LEARNING_IDEAS,

@@ -51,6 +51,8 @@ export interface Trade {
   priceLevel: PriceLevel;
   /** The share of such shops that close in a year. */
   closureRate: number;
+  /** The fewest people who support one such shop. */
+  minCatchmentPeople: number;
   /** The exponent of local spending in demand; negative where richer areas buy less. */
   spendingElasticity: number;
   /** How often one person of each group buys, relative to the most frequent group. */
