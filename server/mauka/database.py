@@ -1,11 +1,14 @@
-"""Engine creation and schema migration."""
+"""Creation of engines and databases, and schema migration."""
 
+import uuid
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Any
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Engine, make_url, text
+from sqlalchemy import URL, Connection, Engine, NullPool, make_url, text
 from sqlalchemy.exc import OperationalError
 from sqlmodel import create_engine
 
@@ -18,7 +21,15 @@ def create_database_engine(database_url: str, **options: Any) -> Engine:
     """Return an engine for `database_url`; `options` are those of `create_engine`."""
     url = make_url(database_url).set(drivername="postgresql+psycopg")
     url = url.update_query_dict({"connect_timeout": str(CONNECT_TIMEOUT_S), **url.query})
-    return create_engine(url, pool_pre_ping=True, hide_parameters=True, **options)
+    return create_engine(url, **{"pool_pre_ping": True, "hide_parameters": True, **options})
+
+
+@contextmanager
+def connect_to_maintenance_database(url: URL) -> Iterator[Connection]:
+    maintenance_url = url.set(database=MAINTENANCE_DATABASE)
+    engine = create_engine(maintenance_url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    with engine.connect() as connection:
+        yield connection
 
 
 def create_database_if_absent(engine: Engine) -> None:
@@ -26,26 +37,30 @@ def create_database_if_absent(engine: Engine) -> None:
     try:
         engine.connect().close()
     except OperationalError:
-        if not create_database(engine):
-            raise
-
-
-def create_database(engine: Engine) -> bool:
-    """Return False if the engine's database exists already."""
-    name = engine.url.database or ""
-    maintenance_engine = create_engine(
-        engine.url.set(database=MAINTENANCE_DATABASE), isolation_level="AUTOCOMMIT"
-    )
-    with maintenance_engine.connect() as connection:
-        query = text("SELECT FROM pg_database WHERE datname = :name")
-        is_absent = connection.execute(query, {"name": name}).first() is None
-        if is_absent:
+        name = engine.url.database or ""
+        with connect_to_maintenance_database(engine.url) as connection:
+            query = text("SELECT 1 FROM pg_database WHERE datname = :name")
+            if connection.scalar(query, {"name": name}):
+                raise
             quoted_name = engine.dialect.identifier_preparer.quote_identifier(name)
             connection.exec_driver_sql(
                 f"CREATE DATABASE {quoted_name} TEMPLATE template0 ENCODING 'UTF8'"
             )
-    maintenance_engine.dispose()
-    return is_absent
+
+
+@contextmanager
+def create_temporary_database(server_url: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of `server_url`, then drop it."""
+    name = f"mauka_temporary_{uuid.uuid4().hex}"
+    url = make_url(server_url).set(database=name).render_as_string(hide_password=False)
+    engine = create_database_engine(url, poolclass=NullPool)
+    create_database_if_absent(engine)
+    try:
+        upgrade_schema(engine)
+        yield url
+    finally:
+        with connect_to_maintenance_database(engine.url) as connection:
+            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
 
 
 def upgrade_schema(engine: Engine) -> None:

@@ -1,33 +1,23 @@
 """A throwaway database on the DATABASE_URL server, emptied after each test."""
 
-import uuid
-
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url, text
 from sqlmodel import Session, SQLModel
 
 from mauka.api.application import create_app
-from mauka.database import create_database_engine, upgrade_schema
+from mauka.database import create_database_engine, create_temporary_database
 from mauka.settings import Settings, get_settings
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    server_url = make_url(get_settings().database_url)
-    name = f"mauka_test_{uuid.uuid4().hex}"
-    admin_url = server_url.set(database="postgres").render_as_string(hide_password=False)
-    admin_engine = create_database_engine(admin_url)
-    with admin_engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        connection.execute(text(f"CREATE DATABASE {name}"))
-        yield server_url.set(database=name).render_as_string(hide_password=False)
-        connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+    with create_temporary_database(get_settings().database_url) as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
 def migrated_engine(database_url):
     engine = create_database_engine(database_url)
-    upgrade_schema(engine)
     yield engine
     engine.dispose()
 

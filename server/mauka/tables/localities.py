@@ -1,11 +1,27 @@
 """The table of named towns and neighbourhoods."""
 
-from sqlalchemy import ARRAY, Index, Text, column, func
+from typing import Any
+
+from sqlalchemy import ARRAY, Index, Text, column, func, text
 from sqlmodel import Field
 
 from mauka.enums import LocalityKind
 from mauka.geo import create_location_index
 from mauka.tables.map_data import ImportedPlace
+
+# Literal SQL, since a prepared statement cannot match bound parameters to a partial index.
+IS_URBAN = text("kind IN ('city', 'town')")
+
+
+def create_search_index(name: str, **options: Any) -> Index:
+    """Without `fastupdate`, searches are not slowed by a pending list after an import."""
+    return Index(
+        name,
+        func.array_to_tsvector(column("search_keys")),
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+        **options,
+    )
 
 
 class LocalityRecord(ImportedPlace, table=True):
@@ -17,11 +33,9 @@ class LocalityRecord(ImportedPlace, table=True):
     __tablename__ = "locality"
     __table_args__ = (
         create_location_index("ix_locality_location"),
-        Index(
-            "ix_locality_search_keys",
-            func.array_to_tsvector(column("search_keys")),
-            postgresql_using="gin",
-        ),
+        create_location_index("ix_locality_urban_location", postgresql_where=IS_URBAN),
+        create_search_index("ix_locality_search_keys"),
+        create_search_index("ix_locality_urban_search_keys", postgresql_where=IS_URBAN),
     )
 
     kind: LocalityKind = Field(sa_type=Text)

@@ -19,15 +19,23 @@ def upgrade() -> None:
         sa.Column("population", sa.Integer, nullable=False),
         sa.Column("search_keys", sa.ARRAY(sa.Text), nullable=False),
     )
-    op.create_index(
-        "ix_locality_location", "locality", [sa.text("point(lng, lat)")], postgresql_using="gist"
-    )
-    op.create_index(
-        "ix_locality_search_keys",
-        "locality",
-        [sa.text("array_to_tsvector(search_keys)")],
-        postgresql_using="gin",
-    )
+    is_urban = sa.text("kind IN ('city', 'town')")
+    for prefix, condition in (("ix_locality", None), ("ix_locality_urban", is_urban)):
+        op.create_index(
+            f"{prefix}_location",
+            "locality",
+            [sa.text("point(lng, lat)")],
+            postgresql_using="gist",
+            postgresql_where=condition,
+        )
+        op.create_index(
+            f"{prefix}_search_keys",
+            "locality",
+            [sa.text("array_to_tsvector(search_keys)")],
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+            postgresql_where=condition,
+        )
 
 
 def downgrade() -> None:
