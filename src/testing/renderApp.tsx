@@ -1,0 +1,22 @@
+import { renderRouter } from 'expo-router/testing-library';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { ServicesContext } from '@/hooks/useServices';
+import { queryClient } from '@/http/queryClient';
+import { storeBilling } from '@/services/billing';
+import type { Services } from '@/services/types';
+
+/** Renders the app's real routes at `initialUrl`. */
+export async function renderApp(
+  initialUrl: string,
+  serviceOverrides: Partial<Services> = {},
+): Promise<void> {
+  const services: Services = { apiUrl: '', billing: storeBilling, ...serviceOverrides };
+  queryClient.clear();
+  await renderRouter('./src/app', {
+    initialUrl,
+    wrapper: ({ children }: PropsWithChildren): ReactElement => (
+      <ServicesContext value={services}>{children}</ServicesContext>
+    ),
+  });
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+
+/** Goes back, or to the Scan tab when a deep link opened the current screen. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+type IdeaPage = 'places' | 'money' | 'checklist' | 'spots' | 'floor-plan';
+
+export function getReportPath(scanId: string): string {
+  return `/scan/${scanId}`;
+}
+
+export function getIdeasPath(scanId: string): string {
+  return `${getReportPath(scanId)}/ideas`;
+}
+
+export function getIdeaPath(scanId: string, ideaId: string, page?: IdeaPage): string {
+  return `${getIdeasPath(scanId)}/${ideaId}${page ? `/${page}` : ''}`;
+}

@@ -1,0 +1,22 @@
+export const MINUS_SIGN = '−';
+
+/** Rounds `value` and groups its digits the Indian way: 1,23,45,678. */
+export function formatInteger(value: number): string {
+  const rounded = Math.round(value);
+  const digits = String(Math.abs(rounded)).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+  return rounded < 0 ? MINUS_SIGN + digits : digits;
+}
+
+export function roundToSignificantDigits(value: number, digitCount: number): number {
+  return Number(value.toPrecision(digitCount));
+}
+
+/** Formats a modelled count with two significant digits, to avoid false precision. */
+export function formatEstimate(value: number): string {
+  return formatInteger(roundToSignificantDigits(value, 2));
+}
+
+/** Formats `share`, between 0 and 1, as a whole percentage. */
+export function formatPercent(share: number): string {
+  return `${formatInteger(share * 100)}%`;
+}
