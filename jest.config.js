@@ -1,6 +1,6 @@
 const iosPreset = require('jest-expo/ios/jest-preset');
 
-const UNTRANSPILED_PACKAGES = '@rnmapbox|@gorhom|nativewind|kdbush';
+const UNTRANSPILED_PACKAGES = '@rnmapbox|@gorhom|nativewind|kdbush|fast-check|pure-rand';
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const roots = ['<rootDir>/src', '<rootDir>/dev'];
 

@@ -2,12 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './dev/scripts/lib/chromium';
 
-const APP_PORT = '8181';
-const API_PORT = '8100';
-
 // E2E_APP_URL points the tests at a running `npm run dev` instead of starting one.
 const runningAppUrl = process.env.E2E_APP_URL;
-const baseURL = runningAppUrl ?? `http://localhost:${APP_PORT}`;
+const baseURL = runningAppUrl ?? `http://localhost:${process.env.E2E_APP_PORT ?? 8181}`;
 const screenshotProject = { testDir: 'e2e/screenshots' };
 
 export default defineConfig({
@@ -33,7 +30,6 @@ export default defineConfig({
     ? undefined
     : {
         command: 'tsx dev/scripts/preview.ts',
-        env: { APP_PORT, API_PORT },
         wait: { stdout: /Preview ready/ },
         timeout: 600_000,
         gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },

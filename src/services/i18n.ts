@@ -6,6 +6,7 @@ import { formatInteger } from '@/utils/numbers';
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
+    interpolationFormatTypeMap: { grouped: number };
   }
 }
 

@@ -1,5 +1,7 @@
-import { existsSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
 export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
@@ -12,10 +14,15 @@ export function exitWithError(message: string): never {
   process.exit(1);
 }
 
+export function readEnvFile(envPath: string): NodeJS.Dict<string> {
+  // TextDecoder drops the byte order mark that Windows editors write.
+  return parseEnv(new TextDecoder().decode(readFileSync(envPath)));
+}
+
 /** Loads `.env` into `process.env` without overriding it, and defaults `DATABASE_URL`. */
 export function loadEnvironment(): void {
   const envPath = path.join(PROJECT_DIRECTORY, '.env');
-  if (existsSync(envPath)) process.loadEnvFile(envPath);
+  if (existsSync(envPath)) Object.assign(process.env, { ...readEnvFile(envPath), ...process.env });
   process.env.DATABASE_URL ||= DEFAULT_DATABASE_URL;
 }
 
@@ -29,4 +36,10 @@ export function getPythonPath(): string {
     );
   }
   return pythonPath;
+}
+
+/** Runs the server's Python, and exits with its status if it fails. */
+export function runPython(...args: string[]): void {
+  const { status } = spawnSync(getPythonPath(), args, { cwd: SERVER_DIRECTORY, stdio: 'inherit' });
+  if (status !== 0) process.exit(status ?? 1);
 }

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { SHADOWS } from '@/constants/shadows';
 import { TAB_BAR_HEIGHT, useTabBarInset } from '@/hooks/useTabBarInset';
 
-const TABS = [
+export const TABS = [
   { name: 'index', path: '/', icon: Radar },
   { name: 'saved', path: '/saved', icon: Bookmark },
   { name: 'franchise', path: '/franchise', icon: Store },

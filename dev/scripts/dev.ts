@@ -1,0 +1,26 @@
+/** `npm run dev`: prepares the database, then runs the API and Expo until either stops. */
+import { loadEnvironment } from './lib/environment';
+import { startExpo } from './lib/expo';
+import { checkNodeVersion, getFreePort } from './lib/preflight';
+import { prepareDatabase, startApi } from './lib/server';
+
+async function startDevelopment(): Promise<void> {
+  checkNodeVersion();
+  loadEnvironment();
+  const apiPort = await getFreePort('API_PORT', 8000);
+  const appPort = await getFreePort('APP_PORT', 8081);
+
+  const { OSM_EXTRACT, POPULATION_GRID } = process.env;
+  prepareDatabase({
+    osmExtracts: OSM_EXTRACT ? [OSM_EXTRACT] : [],
+    populationGrid: POPULATION_GRID,
+  });
+
+  // A phone on the same network connects to this machine's address, so listen on all interfaces.
+  const api = await startApi(apiPort, ['--host=0.0.0.0', '--reload', '--reload-dir=mauka']);
+  console.log(`API: http://localhost:${apiPort}/docs  Preview: http://localhost:${appPort}`);
+  const expo = startExpo({ appPort, apiPort }, process.argv.slice(2));
+  for (const child of [api, expo]) child.once('exit', (status) => process.exit(status ?? 0));
+}
+
+void startDevelopment();
