@@ -1,0 +1,31 @@
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+export interface PdfDocument {
+  html: string;
+  /** The share sheet's heading. */
+  title: string;
+  /** Ends in ".pdf". */
+  fileName: string;
+}
+
+export interface PdfExporter {
+  /** Prints `document` on A4 and opens the share sheet. Resolves when the sheet closes. */
+  sharePdf(document: PdfDocument): Promise<void>;
+}
+
+// In points. Both platforms default to US Letter, and Android accepts integers only.
+const A4_SIZE = { width: 595, height: 842 };
+// Android's WebView otherwise applies the phone's font size, which would overflow the page.
+const TEXT_ZOOM_PERCENT = 100;
+
+export const devicePdfExporter: PdfExporter = {
+  async sharePdf({ html, title }) {
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE, textZoom: TEXT_ZOOM_PERCENT });
+    await shareAsync(uri, {
+      mimeType: 'application/pdf',
+      UTI: 'com.adobe.pdf',
+      dialogTitle: title,
+    });
+  },
+};
