@@ -8,10 +8,12 @@ from psycopg.errors import InsufficientPrivilege, UndefinedTable
 from sqlalchemy.exc import DBAPIError
 
 from mauka.cli.database import migrate_database
+from mauka.cli.import_osm import import_osm
 from mauka.errors import CommandError
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.command("migrate")(migrate_database)
+app.command("import-osm")(import_osm)
 
 
 @app.callback()

@@ -7,13 +7,21 @@ from pathlib import Path, PurePosixPath
 from urllib.parse import urlsplit
 
 import httpx
-from rich.progress import Progress
+from rich.progress import Progress, TimeElapsedColumn
+
+from mauka.errors import CommandError
 
 DOWNLOAD_TIMEOUT_S = 60
 
 
-class SourceError(Exception):
+class SourceError(CommandError):
     """An import source cannot be used. The message is one line that names the cause."""
+
+
+def create_progress() -> Progress:
+    """Return the progress display of an import, which is erased when the import ends."""
+    description, bar, percentage, _ = Progress.get_default_columns()
+    return Progress(description, bar, percentage, TimeElapsedColumn(), transient=True)
 
 
 def is_url(source: str) -> bool:

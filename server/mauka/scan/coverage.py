@@ -4,8 +4,11 @@ import math
 from dataclasses import dataclass
 from datetime import date
 
+import numpy as np
 from sqlmodel import Session, col, select
 
+from mauka.area.lookup import is_in_india
+from mauka.geo import Point
 from mauka.tables.map_data import MapCoverage, MapImport
 
 COVERAGE_CELL_SIZE_DEG = 0.01
@@ -26,7 +29,7 @@ def find_coverage(session: Session, lat: float, lng: float) -> Coverage | None:
     """Return the newest import that covers the point, or None when no import does."""
     column_index = get_cell_index(lng)
     row = session.exec(
-        select(MapImport.data_date, MapImport.is_sample)
+        select(col(MapImport.data_date), col(MapImport.is_sample))
         .join(MapCoverage)
         .where(
             MapCoverage.row_index == get_cell_index(lat),
@@ -37,3 +40,23 @@ def find_coverage(session: Session, lat: float, lng: float) -> Coverage | None:
         .limit(1)
     ).first()
     return Coverage(*row) if row else None
+
+
+def is_circle_covered(session: Session, centre: Point, radius_m: float) -> bool:
+    """Return whether imports cover all of the circle that lies in India, so not the sea."""
+    west, south, east, north = map(get_cell_index, centre.get_bounding_box(radius_m))
+    runs = session.exec(
+        select(
+            MapCoverage.row_index, MapCoverage.first_column_index, MapCoverage.last_column_index
+        ).where(
+            col(MapCoverage.row_index).between(south, north),
+            MapCoverage.first_column_index <= east,
+            MapCoverage.last_column_index >= west,
+        )
+    )
+    cell_indices = np.mgrid[south : north + 1, west : east + 1]
+    lats, lngs = (cell_indices + 0.5) * COVERAGE_CELL_SIZE_DEG
+    is_missing = (np.hypot(*centre.to_offset(lats, lngs)) <= radius_m) & is_in_india(lats, lngs)
+    for row_index, first, last in runs:
+        is_missing[row_index - south, max(first - west, 0) : last - west + 1] = False
+    return not is_missing.any()

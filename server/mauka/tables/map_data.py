@@ -6,12 +6,11 @@ regions' imports, and the row is deleted when the list becomes empty.
 
 from datetime import date
 
-from sqlalchemy import ARRAY, Index, Integer, Text, text
+from sqlalchemy import ARRAY, Integer, Text, text
 from sqlmodel import Field, SQLModel
 
 from mauka.enums import Category, PoiKind, PoiType
-
-LOCATION_EXPRESSION = "point(lng, lat)"
+from mauka.geo import create_location_index
 
 
 class MapImport(SQLModel, table=True):
@@ -52,12 +51,9 @@ class Shop(ImportedPlace, table=True):
 
     __tablename__ = "shop"
     __table_args__ = (
-        Index("ix_shop_location", text(LOCATION_EXPRESSION), postgresql_using="gist"),
-        Index(
-            "ix_shop_outlet_location",
-            text(LOCATION_EXPRESSION),
-            postgresql_using="gist",
-            postgresql_where=text("brand_id IS NOT NULL"),
+        create_location_index("ix_shop_location"),
+        create_location_index(
+            "ix_shop_outlet_location", postgresql_where=text("brand_id IS NOT NULL")
         ),
     )
 
@@ -74,7 +70,7 @@ class PointOfInterest(ImportedPlace, table=True):
     """A place that draws people, or a supplier."""
 
     __tablename__ = "poi"
-    __table_args__ = (Index("ix_poi_location", text(LOCATION_EXPRESSION), postgresql_using="gist"),)
+    __table_args__ = (create_location_index("ix_poi_location"),)
 
     kind: PoiKind = Field(sa_type=Text)
     type: PoiType = Field(sa_type=Text)
