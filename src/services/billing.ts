@@ -4,6 +4,12 @@ export interface Entitlement {
   expiresAt: string | null;
 }
 
+export const NO_ENTITLEMENT: Entitlement = { active: false, productId: '', expiresAt: null };
+
+export function isEntitlementActive({ active, expiresAt }: Entitlement): boolean {
+  return active && (expiresAt === null || Date.now() < Date.parse(expiresAt));
+}
+
 export interface Plan {
   productId: string;
   period: 'monthly' | 'yearly';

@@ -1,15 +1,19 @@
-import { create } from 'zustand';
+import { z } from 'zod';
 
-import type { UnitSystem } from '@/domain/geo/units';
+import { UNIT_SYSTEMS } from '@/domain/geo/units';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+import { createPersistedStore } from './persistedStore';
 
-interface SettingsState {
-  unitSystem: UnitSystem;
-  theme: ThemePreference;
-}
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
-export const useSettingsStore = create<SettingsState>(() => ({
-  unitSystem: 'metres',
-  theme: 'system',
-}));
+const settingsSchema = z.object({
+  unitSystem: z.enum(UNIT_SYSTEMS),
+  theme: z.enum(THEME_PREFERENCES),
+});
+
+export const useSettingsStore = createPersistedStore<z.infer<typeof settingsSchema>>({
+  name: 'settings',
+  version: 1,
+  schema: settingsSchema,
+  defaults: { unitSystem: 'metres', theme: 'system' },
+});
