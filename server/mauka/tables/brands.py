@@ -16,13 +16,18 @@ class Brand(SQLModel, table=True):
     aliases: list[str] = Field(sa_type=ARRAY(Text))
     idea_id: str = Field(sa_type=Text)
     individuals_allowed: bool
+    is_doubtful: bool
     invest_min: int | None
     invest_max: int | None
     area_sq_ft: int | None
     avg_ticket: int | None
+    bills_per_day: int | None
+    staff_count: int | None
     margin: float | None
     royalty: float | None
     payback_months: int | None
+    payback_months_min: int | None
+    payback_months_max: int | None
     protected_radius_m: int | None
     million_city_radius_m: int | None
     as_of: date

@@ -15,16 +15,21 @@ class BrandTerms(ApiModel):
     aliases: list[str] = Field(description="Other names that a search should match.")
     idea_id: str = Field(description="The id of the closest idea in the app's catalogue.")
     individuals_allowed: bool
+    is_doubtful: bool = Field(description="True when being closed to individuals is uncertain.")
     invest_min: int | None = Field(description="Rupees.")
     invest_max: int | None = Field(description="Rupees.")
     area_sq_ft: int | None = Field(description="A typical floor area within the quoted range.")
-    avg_ticket: int | None = Field(description="Rupees a bill.")
-    margin: float | None = Field(description="Gross margin, as a share of sales, before royalty.")
+    avg_ticket: int | None = Field(description="Estimated rupees a bill, at tier 2 prices.")
+    bills_per_day: int | None = Field(description="Estimated for a typical site of the brand.")
+    staff_count: int | None = Field(description="Estimated.")
+    margin: float | None = Field(description="Estimated gross share of sales, before royalty.")
     royalty: float | None = Field(description="Royalty and marketing fees, as a share of sales.")
     payback_months: int | None = Field(description="The middle of the claimed range.")
+    payback_months_min: int | None
+    payback_months_max: int | None
     protected_radius_m: int | None = Field(description="Null where the brand publishes none.")
     as_of: date = Field(description="When the figures were compiled.")
-    is_verified: bool = Field(description="False when any figure lacks a published source.")
+    is_verified: bool = Field(description="False when a term, the estimates aside, has no source.")
     note: str
 
 

@@ -1,34 +1,31 @@
-"""The OGR SQL filter that keeps GDAL from returning objects that no rule could match."""
+"""The OGR SQL filter that keeps GDAL from returning objects that no rule could match.
 
-from collections.abc import Iterable
+GDAL evaluates every term for every building in the file, so the filter has as few as possible.
+Each key in it must be among the `attributes` in osmconf.ini.
+"""
 
-from mauka.importer.osm.localities import KIND_BY_PLACE
-from mauka.importer.osm.poi_types import TYPE_BY_BUILDING, TYPE_BY_TAG
+from mauka.importer.osm.poi_types import TYPE_BY_BUILDING
 from mauka.importer.osm.shops import FORMER_USE_KEYS
 
-# Keys whose values may be lists or misspelt, which only the Python rules can read.
-FREE_VALUE_KEYS = ("shop", "amenity", "craft", "office", "healthcare", *FORMER_USE_KEYS)
-VALUES_BY_KEY: dict[str, Iterable[str]] = {
-    "building": (*TYPE_BY_BUILDING, "commercial"),
-    "leisure": ("fitness_centre", "sports_centre"),
-    "place": KIND_BY_PLACE,
-    "public_transport": ("station",),
-    **{
-        key: [value for tag_key, value in TYPE_BY_TAG if tag_key == key]
-        for key in ("highway", "railway", "residential")
-    },
-}
-NAMED_LANDUSE_VALUES = ("commercial", "education", "residential", "retail")
-
-
-def build_value_filter(key: str, values: Iterable[str]) -> str:
-    return f'"{key}" IN ({", ".join(map(repr, values))})'
+ANY_VALUE_KEYS = (
+    "shop",
+    "amenity",
+    "craft",
+    "office",
+    "healthcare",
+    "leisure",
+    "place",
+    "railway",
+    "public_transport",
+    "residential",
+    *FORMER_USE_KEYS,
+)
 
 
 def build_feature_filter() -> str:
-    conditions = [
-        *(f'"{key}" IS NOT NULL' for key in FREE_VALUE_KEYS),
-        *(build_value_filter(key, values) for key, values in VALUES_BY_KEY.items()),
-        f"(name IS NOT NULL AND {build_value_filter('landuse', NAMED_LANDUSE_VALUES)})",
-    ]
-    return " OR ".join(conditions)
+    has_no_key = " AND ".join(f'"{key}" IS NULL' for key in ANY_VALUE_KEYS)
+    buildings = ", ".join(f"'{value}'" for value in (*TYPE_BY_BUILDING, "commercial"))
+    return (
+        f"NOT ({has_no_key} AND (landuse IS NULL OR name IS NULL))"
+        f" OR building IN ({buildings}) OR highway = 'bus_stop'"
+    )
