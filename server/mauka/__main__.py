@@ -9,11 +9,17 @@ from sqlalchemy.exc import DBAPIError
 
 from mauka.cli.database import migrate_database
 from mauka.cli.import_osm import import_osm
+from mauka.cli.import_population import import_population
+from mauka.cli.run_scheduler import run_scheduler
+from mauka.cli.seed_reference_data import seed_reference_data
 from mauka.errors import CommandError
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.command("migrate")(migrate_database)
 app.command("import-osm")(import_osm)
+app.command("import-population")(import_population)
+app.command("seed-reference-data")(seed_reference_data)
+app.command("run-scheduler")(run_scheduler)
 
 
 @app.callback()

@@ -1,0 +1,96 @@
+"""The residents of a scan's circle, from the population grid in the database."""
+
+import math
+from dataclasses import dataclass
+
+import numpy as np
+from sqlalchemy import ARRAY, Integer, any_, bindparam
+from sqlmodel import Session, col, select
+
+from mauka.api.schemas.scan import AgeBand, Demographics, PopulationCell
+from mauka.area.ages import get_age_shares
+from mauka.area.grid import CELL_SIZE_DEG, Window, get_cell_indexes
+from mauka.area.population_range import get_population_range
+from mauka.area.population_tiles import PopulationCells, decode_window, get_tile_indexes
+from mauka.area.profile import AreaProfile
+from mauka.geo import Point
+from mauka.tables.population import Dataset, DatasetName, PopulationTile
+
+DATASETS_BY_PRIORITY = (DatasetName.IMPORTED_POPULATION, DatasetName.BUNDLED_POPULATION)
+COORDINATE_DECIMALS = 6
+TILE_QUERY = (
+    select(Dataset.name, Dataset.label, PopulationTile.tile_index, PopulationTile.cells)
+    .join(Dataset, col(Dataset.name) == PopulationTile.dataset_name)
+    .where(PopulationTile.tile_index == any_(bindparam("tile_indexes", type_=ARRAY(Integer))))
+)
+
+
+class PopulationNotLoadedError(Exception):
+    """No population grid covers the location, so `seed-reference-data` has not run."""
+
+
+@dataclass(frozen=True)
+class PopulationEstimate:
+    demographics: Demographics
+    cells: list[PopulationCell]
+    cell_size_deg: float
+    source: str
+
+
+def estimate_population(
+    session: Session, area: AreaProfile, lat: float, lng: float, radius_m: int, buffer_m: int
+) -> PopulationEstimate:
+    """Count the residents within `radius_m`, and list the cells up to `buffer_m` beyond it."""
+    origin = Point(lat, lng)
+    window = Window.around(origin, radius_m + buffer_m)
+    cells, source = read_window(session, window, origin)
+    population = round(float(np.sum(cells * window.get_circle_overlaps(origin, radius_m))))
+    is_in_reach = window.get_circle_overlaps(origin, radius_m + buffer_m) > 0
+    return PopulationEstimate(
+        demographics=build_demographics(area, population, radius_m),
+        cells=list_populated_cells(window, cells * is_in_reach),
+        cell_size_deg=CELL_SIZE_DEG,
+        source=source,
+    )
+
+
+def get_population_source(session: Session) -> str | None:
+    """Return the label of the preferred grid that is loaded."""
+    datasets = (session.get(Dataset, name.value) for name in DATASETS_BY_PRIORITY)
+    return next((dataset.label for dataset in datasets if dataset), None)
+
+
+def read_window(session: Session, window: Window, origin: Point) -> tuple[PopulationCells, str]:
+    """Return the cells and label of the preferred grid that covers `origin`."""
+    parameters = {"tile_indexes": get_tile_indexes(window)}
+    records = session.connection().execute(TILE_QUERY, parameters).all()
+    labels = {record.name: record.label for record in records}
+    row, column = get_cell_indexes(origin.lat, origin.lng)
+    for name in filter(labels.__contains__, DATASETS_BY_PRIORITY):
+        tiles = {record.tile_index: record.cells for record in records if record.name == name}
+        cells = decode_window(window, tiles)
+        if not np.isnan(cells[row - window.rows.start, column - window.columns.start]):
+            return np.nan_to_num(cells), labels[name]
+    raise PopulationNotLoadedError("No population grid is loaded. Run seed-reference-data.")
+
+
+def build_demographics(area: AreaProfile, population: int, radius_m: int) -> Demographics:
+    density_per_km2 = population / (math.pi * (radius_m / 1000) ** 2)
+    population_min, population_max = get_population_range(population, density_per_km2, radius_m)
+    return Demographics(
+        population=population,
+        population_min=population_min,
+        population_max=population_max,
+        density_per_km2=round(density_per_km2),
+        age_bands=[AgeBand(band=band, share=share) for band, share in get_age_shares(area).items()],
+    )
+
+
+def list_populated_cells(window: Window, cells: PopulationCells) -> list[PopulationCell]:
+    lats, lngs = (centres.round(COORDINATE_DECIMALS).tolist() for centres in window.get_centres())
+    return [
+        PopulationCell(lat=lat, lng=lng, population=population)
+        for lat, row in zip(lats, np.rint(cells).astype(int).tolist(), strict=True)
+        for lng, population in zip(lngs, row, strict=True)
+        if population > 0
+    ]
