@@ -1,18 +1,67 @@
-"""Parameter types that the routers share."""
+"""Parameters and checks that the routers share."""
 
-from collections.abc import Iterator
+import asyncio
+from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Query, Request
+from fastapi.concurrency import run_in_threadpool
 from sqlmodel import Session
 
+from mauka.api.errors import ApiError
+from mauka.api.schemas.errors import ErrorCode
+from mauka.area.profile import AreaProfile, get_area_profile
+from mauka.geo import Point
 
-def open_session(request: Request) -> Iterator[Session]:
-    with Session(request.app.state.engine) as session:
+QUEUE_TIMEOUT_S = 10
+
+LATITUDE_QUERY = Query(ge=-90, le=90)
+LONGITUDE_QUERY = Query(ge=-180, le=180)
+Latitude = Annotated[float, LATITUDE_QUERY]
+Longitude = Annotated[float, LONGITUDE_QUERY]
+
+
+async def open_session(request: Request) -> AsyncIterator[Session]:
+    """Queue for a connection in the event loop.
+
+    Requests that queued in the pool would occupy every thread, and the requests that hold the
+    connections need a thread to finish.
+    """
+    semaphore: asyncio.Semaphore = request.app.state.connection_semaphore
+    try:
+        async with asyncio.timeout(QUEUE_TIMEOUT_S):
+            await semaphore.acquire()
+    except TimeoutError:
+        message = f"No database connection became free in {QUEUE_TIMEOUT_S} s."
+        raise ApiError(ErrorCode.DATABASE_UNAVAILABLE, message) from None
+    session = Session(request.app.state.engine)
+    try:
         yield session
+    finally:
+        try:
+            await run_in_threadpool(session.close)
+        finally:
+            semaphore.release()
+
+
+async def parse_optional_pin(
+    lat: Annotated[float | None, LATITUDE_QUERY] = None,
+    lng: Annotated[float | None, LONGITUDE_QUERY] = None,
+) -> Point | None:
+    if lat is None and lng is None:
+        return None
+    if lat is None or lng is None:
+        raise ApiError(ErrorCode.INVALID_REQUEST, "Expected both lat and lng, or neither.")
+    return Point(lat, lng)
+
+
+def require_area_profile(lat: float, lng: float) -> AreaProfile:
+    area = get_area_profile(lat, lng)
+    if area is None:
+        raise ApiError(ErrorCode.OUTSIDE_INDIA, "lat and lng lie outside India.")
+    return area
 
 
 # The "function" scope returns the connection before a slow client has read the response.
 SessionDependency = Annotated[Session, Depends(open_session, scope="function")]
-Latitude = Annotated[float, Query(ge=-90, le=90)]
-Longitude = Annotated[float, Query(ge=-180, le=180)]
+OptionalPinDependency = Annotated[Point | None, Depends(parse_optional_pin)]

@@ -1,6 +1,39 @@
 """Conversion of exceptions to `ErrorResponse` bodies."""
 
-from mauka.api.schemas.errors import ErrorCode
+import logging
+from collections.abc import Mapping
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from psycopg.errors import UndefinedTable
+from sqlalchemy.exc import DBAPIError, OperationalError
+from starlette.exceptions import HTTPException
+
+from mauka.api.schemas.errors import ErrorCode, ErrorResponse
+from mauka.scan.demographics import PopulationNotLoadedError
+
+logger = logging.getLogger(__name__)
+
+STATUS_BY_CODE = {
+    ErrorCode.INVALID_REQUEST: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.OUTSIDE_INDIA: HTTPStatus.UNPROCESSABLE_ENTITY,
+    ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.BODY_TOO_LARGE: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    ErrorCode.RATE_LIMITED: HTTPStatus.TOO_MANY_REQUESTS,
+    ErrorCode.DATABASE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,
+    ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
+}
+CODE_BY_HTTP_EXCEPTION_STATUS: dict[int, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.BODY_TOO_LARGE,
+}
+OPENAPI_ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
+    "4XX": {"model": ErrorResponse, "description": "The request is refused."},
+    "5XX": {"model": ErrorResponse, "description": "The request may succeed later."},
+}
 
 
 class ApiError(Exception):
@@ -10,3 +43,51 @@ class ApiError(Exception):
         super().__init__(message)
         self.code = code
         self.message = message
+
+
+def build_error_response(
+    code: ErrorCode,
+    message: str,
+    status: int | None = None,
+    headers: Mapping[str, str] | None = None,
+) -> JSONResponse:
+    body = ErrorResponse(code=code, message=message).model_dump(mode="json")
+    return JSONResponse(body, status or STATUS_BY_CODE[code], headers)
+
+
+async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    return build_error_response(error.code, error.message)
+
+
+async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+    problems = (f"{'.'.join(map(str, item['loc']))}: {item['msg']}" for item in error.errors())
+    return build_error_response(ErrorCode.INVALID_REQUEST, "; ".join(problems))
+
+
+async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
+    code = CODE_BY_HTTP_EXCEPTION_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
+    return build_error_response(code, error.detail, error.status_code, error.headers)
+
+
+async def handle_database_error(_request: Request, error: DBAPIError) -> JSONResponse:
+    if isinstance(error.orig, UndefinedTable):
+        message = "The database has no schema. Run `python -m mauka migrate`."
+        return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, message)
+    if not isinstance(error, OperationalError) and not error.connection_invalidated:
+        raise error
+    # An operational error describes the connection or the server, and quotes no parameter.
+    logger.warning("The database is unavailable: %s", str(error.orig).partition("\n")[0])
+    return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable.")
+
+
+async def handle_missing_population(_request: Request, _error: Exception) -> JSONResponse:
+    message = "The database has no population grid. Run `python -m mauka seed-reference-data`."
+    return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, message)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(ApiError)(handle_api_error)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(HTTPException)(handle_http_exception)
+    app.exception_handler(DBAPIError)(handle_database_error)
+    app.exception_handler(PopulationNotLoadedError)(handle_missing_population)

@@ -1,0 +1,102 @@
+"""Resolution of locality rows to distinct localities, each with its city or state."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+
+import numpy as np
+from numpy.typing import NDArray
+from sqlalchemy import or_
+from sqlmodel import Session
+
+from mauka.api.schemas.localities import Locality
+from mauka.area.lookup import get_state_names
+from mauka.enums import LocalityKind
+from mauka.geo import METRES_PER_DEGREE, Point, build_box_filter
+from mauka.localities.duplicates import merge_duplicates
+from mauka.localities.rows import MAX_RADIUS_M, URBAN_KINDS, LocalityRow, read_rows, select_rows
+from mauka.tables.localities import IS_URBAN, LocalityRecord
+
+# A major city is never part of another (Thane), and absorbs smaller towns in its radius.
+MAJOR_CITY_POPULATION = 1_000_000
+# A suburb or neighbourhood implies a town, so it accepts one from beyond that town's radius.
+URBAN_AREA_KINDS = frozenset({LocalityKind.SUBURB, LocalityKind.NEIGHBOURHOOD})
+URBAN_AREA_RADIUS_FACTOR = 1.5
+# Rows are snapped to this grid, so that neighbours share one box in the query for their towns.
+QUERY_GRID_DEG = 0.2
+QUERY_RADIUS_M = MAX_RADIUS_M * URBAN_AREA_RADIUS_FACTOR + QUERY_GRID_DEG / 2 * METRES_PER_DEGREE
+COUNTRY_NAME = "India"
+
+
+class ResolvedLocality(NamedTuple):
+    row: LocalityRow
+    state_name: str
+    city_name: str | None
+
+    def to_response(self) -> Locality:
+        row = self.row
+        parent_name = self.city_name or self.state_name or COUNTRY_NAME
+        return Locality(
+            id=row.id,
+            name=row.name,
+            kind=row.kind,
+            parent_name=parent_name,
+            lat=row.lat,
+            lng=row.lng,
+        )
+
+
+def get_row_states(rows: Sequence[LocalityRow]) -> list[str]:
+    return get_state_names(np.array([row.lat for row in rows]), np.array([row.lng for row in rows]))
+
+
+def read_surrounding_towns(session: Session, rows: Sequence[LocalityRow]) -> list[LocalityRow]:
+    """Return every town and city that may contain or duplicate one of `rows`."""
+    cells = {(round(row.lat / QUERY_GRID_DEG), round(row.lng / QUERY_GRID_DEG)) for row in rows}
+    centres = (Point(lat * QUERY_GRID_DEG, lng * QUERY_GRID_DEG) for lat, lng in sorted(cells))
+    boxes = (centre.get_bounding_box(QUERY_RADIUS_M) for centre in centres)
+    is_nearby = or_(*(build_box_filter(LocalityRecord, box) for box in boxes))
+    return read_rows(session, select_rows().where(IS_URBAN, is_nearby))
+
+
+def find_city_names(rows: Sequence[LocalityRow], states: NDArray[np.str_]) -> list[str | None]:
+    """Return, for each row, the larger town or city among `rows` that it belongs to.
+
+    That town is in the row's state. Of several, a major city wins, and then the one whose
+    distance is the smallest fraction of its radius.
+    """
+    lats, lngs, radii_m, populations = np.array(
+        [(row.lat, row.lng, row.radius_m, row.population) for row in rows]
+    ).T
+    is_urban = np.array([row.kind in URBAN_KINDS for row in rows])
+    is_major = is_urban & (populations >= MAJOR_CITY_POPULATION)
+    max_ratios = np.where(
+        [row.kind in URBAN_AREA_KINDS for row in rows], URBAN_AREA_RADIUS_FACTOR, 1
+    )
+    city_names = np.full(len(rows), None)
+    best_costs = np.full(len(rows), np.inf)
+    for index in np.flatnonzero(is_urban):
+        town = rows[index]
+        ratios = np.hypot(*Point(town.lat, town.lng).to_offset(lats, lngs)) / town.radius_m
+        is_child = (ratios <= max_ratios) & (states == states[index])
+        is_child &= ~is_major if is_major[index] else ~is_urban
+        costs = np.where(is_major[index] & (ratios <= 1), ratios - 1, ratios)
+        is_best = is_child & (costs < best_costs)
+        city_names[is_best] = town.name
+        best_costs[is_best] = costs[is_best]
+    return list(city_names)
+
+
+def resolve_localities(session: Session, rows: Sequence[LocalityRow]) -> list[ResolvedLocality]:
+    """Return the distinct localities that `rows` describe, in the order of `rows`."""
+    if not rows:
+        return []
+    merged_by_id = merge_duplicates([*rows, *read_surrounding_towns(session, rows)])
+    distinct_rows = list({row.id: row for row in merged_by_id.values()}.values())
+    state_names = get_row_states(distinct_rows)
+    city_names = find_city_names(distinct_rows, np.array(state_names))
+    resolved_by_id = {
+        row.id: ResolvedLocality(row, state_name, city_name)
+        for row, state_name, city_name in zip(distinct_rows, state_names, city_names, strict=True)
+    }
+    ordered_ids = dict.fromkeys(merged_by_id[row.id].id for row in rows)
+    return [resolved_by_id[locality_id] for locality_id in ordered_ids]

@@ -1,0 +1,85 @@
+"""The localities around a pin, and the pin's address."""
+
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import Select, func, union_all
+from sqlmodel import Session, col
+
+from mauka.api.schemas.localities import Locality
+from mauka.enums import LocalityKind
+from mauka.geo import Point, build_box_filter
+from mauka.localities.hierarchy import ResolvedLocality, resolve_localities
+from mauka.localities.rows import URBAN_KINDS, read_rows, select_rows
+from mauka.tables.localities import IS_URBAN, LocalityRecord
+
+# Larger kinds have their own quota, so that a zoomed-out map has labels too.
+NEIGHBOURHOOD_COUNT = 40
+NEIGHBOURHOOD_DISTANCE_M = 5000
+SUBURB_AND_VILLAGE_COUNT = 40
+SUBURB_AND_VILLAGE_DISTANCE_M = 25_000
+TOWN_COUNT = 12
+TOWN_DISTANCE_M = 100_000
+# Added to each distance, so that a suburb outranks a slightly nearer neighbourhood.
+DISTANCE_OFFSET_M = 400
+
+
+@dataclass(frozen=True)
+class Surroundings:
+    """`localities` starts with the one that `address` names; the rest are nearest first."""
+
+    localities: list[Locality]
+    address: str | None
+
+
+def select_nearest(pin: Point, max_distance_m: int, count: int) -> Select[Any]:
+    location = func.point(LocalityRecord.lng, LocalityRecord.lat)
+    return (
+        select_rows()
+        .where(build_box_filter(LocalityRecord, pin.get_bounding_box(max_distance_m)))
+        .order_by(location.op("<->")(func.point(pin.lng, pin.lat)))
+        .limit(count)
+    )
+
+
+def read_nearby_localities(session: Session, pin: Point) -> list[ResolvedLocality]:
+    kind = col(LocalityRecord.kind)
+    statement = union_all(
+        select_nearest(pin, NEIGHBOURHOOD_DISTANCE_M, NEIGHBOURHOOD_COUNT).where(
+            kind == LocalityKind.NEIGHBOURHOOD
+        ),
+        select_nearest(pin, SUBURB_AND_VILLAGE_DISTANCE_M, SUBURB_AND_VILLAGE_COUNT).where(
+            (kind == LocalityKind.SUBURB) | (kind == LocalityKind.VILLAGE)
+        ),
+        select_nearest(pin, TOWN_DISTANCE_M, TOWN_COUNT).where(IS_URBAN),
+    )
+    return resolve_localities(session, read_rows(session, statement))
+
+
+def rank_for_address(locality: ResolvedLocality, distance_m: float) -> tuple[int, float]:
+    """Return a sort key that is lowest for the name that a resident would give.
+
+    That is an area that contains the pin, else a town that does, else the nearest boundary.
+    """
+    row = locality.row
+    if distance_m > row.radius_m:
+        return 2, distance_m - row.radius_m
+    is_area = row.kind not in URBAN_KINDS
+    return (0 if is_area else 1), (distance_m + DISTANCE_OFFSET_M) / row.radius_m
+
+
+def find_surroundings(session: Session, pin: Point) -> Surroundings:
+    """The address is None when no locality is within `TOWN_DISTANCE_M`."""
+    localities = read_nearby_localities(session, pin)
+    if not localities:
+        return Surroundings([], None)
+
+    def get_distance_m(locality: ResolvedLocality) -> float:
+        return pin.get_distance_m(locality.row.lat, locality.row.lng)
+
+    localities.sort(key=get_distance_m)
+    named = min(localities, key=lambda item: rank_for_address(item, get_distance_m(item)))
+    localities.remove(named)
+    responses = [locality.to_response() for locality in (named, *localities)]
+    prefix = "Near " if get_distance_m(named) > named.row.radius_m else ""
+    return Surroundings(responses, f"{prefix}{responses[0].name}, {responses[0].parent_name}")

@@ -1,0 +1,135 @@
+"""Locality search by name, such as "indira nagar" or "Civil Lines, Prayagraj"."""
+
+from collections.abc import Iterator
+from typing import Any
+
+from sqlalchemy import ColumnElement, any_, case, cast, func
+from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlmodel import Session, col
+
+from mauka.api.schemas.localities import Locality
+from mauka.area.states import load_states
+from mauka.geo import Point, build_radius_filter, build_squared_distance
+from mauka.localities.hierarchy import get_row_states, resolve_localities
+from mauka.localities.rows import RADIUS_M, LocalityRow, read_rows, select_rows
+from mauka.localities.search_keys import build_phonetic_key, normalise_name
+from mauka.tables.localities import IS_URBAN, LocalityRecord
+
+MAX_RESULT_COUNT = 10
+# A locality may have a row from each source.
+MAX_ROW_COUNT = 2 * MAX_RESULT_COUNT
+# A shorter prefix matches only towns and cities: it is shared by thousands of villages.
+MIN_PREFIX_LENGTH = 3
+
+# A row's score is its radius times these factors.
+EXACT_MATCH_FACTOR = 8.0
+ALTERNATE_PREFIX_FACTOR = 0.5
+NEARBY_FACTOR = 2.5
+NEARBY_RADIUS_M = 40_000
+
+MAX_QUALIFIER_COUNT = 3
+MAX_QUALIFIER_WORD_COUNT = 2
+MAX_QUALIFIER_TOWN_COUNT = 3
+# The table has no state column, so this many matches are read and then filtered by state.
+MAX_STATE_CANDIDATE_COUNT = 500
+
+
+def match_lexemes(tsquery: str) -> ColumnElement[bool]:
+    """A key has only letters, marks and numbers, so it cannot add syntax to `tsquery`."""
+    search_vector = func.array_to_tsvector(LocalityRecord.search_keys)
+    return search_vector.bool_op("@@")(cast(tsquery, TSQUERY))
+
+
+def match_prefix(key: str) -> ColumnElement[bool]:
+    is_prefix = match_lexemes(f"'{key}':*")
+    if len(key) >= MIN_PREFIX_LENGTH:
+        return is_prefix
+    return match_lexemes(f"'{key}'") | (is_prefix & IS_URBAN)
+
+
+def build_order(key: str, pin: Point | None) -> list[ColumnElement[Any]]:
+    """Order by size and closeness of match, and then by distance from `pin`."""
+    keys = col(LocalityRecord.search_keys)
+    score = RADIUS_M * case(
+        (any_(keys) == key, EXACT_MATCH_FACTOR),
+        (func.starts_with(keys[1], key), 1.0),
+        else_=ALTERNATE_PREFIX_FACTOR,
+    )
+    tiebreakers: list[ColumnElement[Any]] = [func.length(LocalityRecord.name)]
+    if pin:
+        squared_distance = build_squared_distance(LocalityRecord, pin)
+        score *= case((squared_distance <= NEARBY_RADIUS_M**2, NEARBY_FACTOR), else_=1.0)
+        tiebreakers = [squared_distance]
+    return [score.desc(), *tiebreakers, col(LocalityRecord.id).asc()]
+
+
+def find_rows(
+    session: Session, name: str, pin: Point | None, row_count: int, *filters: ColumnElement[bool]
+) -> list[LocalityRow]:
+    """Return the best rows with a spelling that starts with `name`, or else sounds like it."""
+    key = normalise_name(name)
+    if not key:
+        return []
+    statement = select_rows().where(*filters).order_by(*build_order(key, pin)).limit(row_count)
+    rows = read_rows(session, statement.where(match_prefix(key)))
+    if not rows and (phonetic_key := build_phonetic_key(key)):
+        return read_rows(session, statement.where(match_lexemes(f"'{phonetic_key}'")))
+    return rows
+
+
+def find_rows_in_state(
+    session: Session, name: str, qualifier: str, pin: Point | None
+) -> list[LocalityRow]:
+    key = normalise_name(qualifier)
+    names = {state.name for state in load_states() if normalise_name(state.name).startswith(key)}
+    rows = find_rows(session, name, pin, MAX_STATE_CANDIDATE_COUNT) if key and names else []
+    row_states = get_row_states(rows)
+    return [row for row, state_name in zip(rows, row_states, strict=True) if state_name in names]
+
+
+def find_rows_near_town(
+    session: Session, name: str, qualifier: str, pin: Point | None
+) -> list[LocalityRow]:
+    towns = find_rows(session, qualifier, pin, MAX_QUALIFIER_TOWN_COUNT)
+    for town in towns:
+        centre = Point(town.lat, town.lng)
+        is_nearby = build_radius_filter(LocalityRecord, centre, NEARBY_RADIUS_M)
+        if rows := find_rows(session, name, centre, MAX_ROW_COUNT, is_nearby):
+            return rows
+    return []
+
+
+def find_qualified_rows(
+    session: Session, name: str, qualifier: str, pin: Point | None
+) -> list[LocalityRow]:
+    """Return the matches for `name` in the state, or else near the town, named `qualifier`."""
+    return find_rows_in_state(session, name, qualifier, pin) or find_rows_near_town(
+        session, name, qualifier, pin
+    )
+
+
+def find_candidate_rows(
+    session: Session, query: str, pin: Point | None
+) -> Iterator[list[LocalityRow]]:
+    """Yield the matches for each reading of `query`, from the most literal to the loosest."""
+    name, *qualifiers = (part for part in query.split(",") if normalise_name(part))
+    qualifiers = qualifiers[:MAX_QUALIFIER_COUNT]
+    for qualifier in qualifiers:
+        yield find_qualified_rows(session, name, qualifier, pin)
+    yield find_rows(session, name, pin, MAX_ROW_COUNT)
+    words = name.split()
+    for word_count in range(1, min(len(words) - 1, MAX_QUALIFIER_WORD_COUNT) + 1):
+        head, tail = " ".join(words[:-word_count]), " ".join(words[-word_count:])
+        yield find_qualified_rows(session, head, tail, pin)
+    # "MG Road, Bengaluru" names a street, which is no locality; its city is the nearest answer.
+    for qualifier in qualifiers:
+        yield find_rows(session, qualifier, pin, MAX_ROW_COUNT)
+
+
+def search_localities(session: Session, query: str, pin: Point | None) -> list[Locality]:
+    """Return the best matches for `query`, favouring large localities and those near `pin`."""
+    if not normalise_name(query):
+        return []
+    rows = next(filter(None, find_candidate_rows(session, query, pin)), [])
+    localities = resolve_localities(session, rows[:MAX_ROW_COUNT])
+    return [locality.to_response() for locality in localities[:MAX_RESULT_COUNT]]
