@@ -28,9 +28,11 @@ export function requirePremium(feature: PremiumFeature, action?: () => void): vo
   router.navigate(`/paywall?feature=${feature}`);
 }
 
-/** Returns the action that opened the Paywall, at most once. */
-export function takePendingAction(): (() => void) | undefined {
-  const action = pendingAction;
+export function discardPendingAction(): void {
   pendingAction = undefined;
-  return action;
+}
+
+export function runPendingAction(): void {
+  pendingAction?.();
+  discardPendingAction();
 }

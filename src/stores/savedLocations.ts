@@ -48,8 +48,11 @@ export function saveLocation(
   });
 }
 
-/** Deletes a scan with all its records, and returns a function that restores them. */
-export function deleteScan(scanId: string): Promise<() => Promise<void>> {
+/**
+ * Deletes a scan with all its records, and returns a function that restores them. Returns null
+ * when nothing was stored, as on a double tap.
+ */
+export function deleteScan(scanId: string): Promise<(() => Promise<void>) | null> {
   return enqueueIndexTask(async () => {
     const wasSaved = Boolean(getEntry(scanId)?.savedLocation);
     const rows = await readScanRows(scanId);
@@ -58,6 +61,7 @@ export function deleteScan(scanId: string): Promise<() => Promise<void>> {
     if (useScanStore.getState().currentScan?.id === scanId) {
       useScanStore.setState({ currentScan: null });
     }
+    if (rows.length === 0) return null;
     return () =>
       enqueueIndexTask(async () => {
         if (wasSaved) assertBelowSavedLimit();

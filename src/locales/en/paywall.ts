@@ -1,1 +1,42 @@
-export const paywall = {} as const;
+export const paywall = {
+  productName: 'Mauka Premium',
+  title: 'Know more before',
+  titleAccent: 'you invest',
+  activeTitle: 'Everything is',
+  activeTitleAccent: 'unlocked',
+  features: {
+    ideas: { title: 'Every idea, ranked', detail: 'The full list, not just the top three' },
+    spots: { title: 'Best spots', detail: 'Up to five shop sites for your idea' },
+    franchise: { title: 'Franchise check', detail: 'Brands ranked, with their territory' },
+    floorPlan: { title: 'Floor plan', detail: 'A layout drawn to your shop’s size' },
+    pdf: { title: 'Plan as a PDF', detail: 'One page to take to the bank' },
+    compare: { title: 'Compare places', detail: 'Two or three saved spots, side by side' },
+  },
+  freeTier: 'Scans, area reports, the top three ideas, money plans and saved places stay free.',
+  terms:
+    'Your app store account is charged now, and again at the same price each period until you cancel. Cancel there at least a day before renewal. If Premium ends, nothing that you saved is deleted.',
+  plans: {
+    label: 'Plans',
+    monthly: { name: 'Monthly', renewal: '{{price}} a month. Renews until you cancel.' },
+    yearly: { name: 'Yearly', renewal: '{{price}} a year. Renews until you cancel.' },
+    billedMonthly: 'Pay each month',
+    perMonth: '{{price}} a month',
+    saving: 'Save {{percent}}',
+  },
+  subscribe: 'Subscribe',
+  waitingForStore: 'Waiting for the store',
+  restore: 'Restore',
+  done: 'Done',
+  seePlans: 'See Premium plans',
+  purchased: 'Premium is on. Everything is unlocked.',
+  restored: 'Your subscription is restored.',
+  failures: {
+    cancelled: 'Purchase cancelled. You have not been charged.',
+    refused: 'The store refused this request. Check your store account and try again.',
+    unreachable: 'The store cannot be reached, so you are still on the free plan.',
+    nothingToRestore: 'This store account has no active subscription to restore.',
+  },
+  activeUntil: 'Premium until {{date}}',
+  active: 'Premium is active',
+  manage: 'Change or cancel your plan in your app store’s subscriptions.',
+} as const;

@@ -1,1 +1,66 @@
-export const saved = {} as const;
+export const saved = {
+  title: 'Your saved',
+  titleAccent: 'places',
+  count: '{{count}} of {{limit}} saved',
+  empty: {
+    title: 'No saved places yet — scan one.',
+    message: 'Tap the bookmark on a report to keep it here. Saved places open without internet.',
+  },
+  recent: {
+    heading: 'Recent scans',
+    note: 'Only your last {{limit}} scans stay here. Save a place to keep it.',
+  },
+  bestIdea: 'Best idea',
+  noDemand: 'Too few customers here to rank ideas',
+  sample: 'Sample data',
+  open: 'Open {{label}}',
+  editPlace: 'Edit {{label}}',
+  savePlace: 'Save {{label}}',
+  edit: 'Edit',
+  save: 'Save',
+  delete: 'Delete',
+  undo: 'Undo',
+  deleted: 'Place deleted',
+  restored: 'Place restored',
+  deleteFailed: 'This place could not be deleted. Try again.',
+  selection: {
+    start: 'Select to compare',
+    hint: 'Pick two or three places',
+    compare_one: 'Pick one more to compare',
+    compare_other: 'Compare {{count}} places',
+    none: 'Compare',
+  },
+  limit: {
+    title: 'Your saved list is full',
+    reached:
+      'You have {{limit}} saved places, the most that Mauka keeps. Delete one to save another.',
+    openSaved: 'Go to saved places',
+  },
+  unreadable: {
+    title: 'One place could not be read',
+    message: 'Its name and note are damaged. Open it to save it again, or delete it.',
+    open: 'Open',
+  },
+  loadFailed: 'Your saved places could not be read just now. Nothing has been deleted.',
+  form: {
+    saveTitle: 'Save this place',
+    editTitle: 'Edit this place',
+    saveButton: 'Save location',
+    editButton: 'Edit saved location',
+    label: 'Name',
+    note: 'Note (optional)',
+    notePlaceholder: 'Rent asked, owner’s number, what you saw',
+    errors: {
+      required: 'Give this place a name.',
+      tooLong: 'Keep this within {{limit}} characters.',
+    },
+    saved: 'Saved to your places',
+    updated: 'Changes saved',
+    delete: 'Delete this place',
+    discard: {
+      title: 'Discard what you typed?',
+      keep: 'Keep editing',
+      confirm: 'Discard',
+    },
+  },
+} as const;
