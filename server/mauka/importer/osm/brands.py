@@ -1,6 +1,5 @@
 """Matches a shop to a catalogue brand: by Wikidata id, then by name and category."""
 
-import re
 from functools import cache
 
 from mauka.enums import Category
@@ -10,27 +9,30 @@ from mauka.importer.osm.tags import compile_words, normalise_words
 
 
 @cache
-def get_brand_ids_by_wikidata_id() -> dict[str | None, str]:
-    return {brand.outlet_rule.wikidata_id: brand.id for brand in load_catalogue()}
+def get_brands_by_wikidata_id() -> dict[str, CatalogueBrand]:
+    brands = load_catalogue()
+    return {key: brand for brand in brands if (key := brand.outlet_rule.wikidata_id)}
 
 
 @cache
-def get_name_patterns(category: Category) -> list[tuple[CatalogueBrand, re.Pattern[str]]]:
-    """Return the brands that trade in `category`, each with the pattern of its outlets' names."""
-    return [
-        (brand, compile_words(brand.outlet_rule.name_pattern))
-        for brand in load_catalogue()
-        if category in brand.outlet_rule.categories
-    ]
+def get_brands_in_category(category: Category) -> list[CatalogueBrand]:
+    return [brand for brand in load_catalogue() if category in brand.outlet_rule.categories]
+
+
+def is_brand_name(brand: CatalogueBrand, name_words: str) -> bool:
+    return compile_words(brand.outlet_rule.name_pattern).search(name_words) is not None
 
 
 def find_brand_id(tags: Tags, name_words: str, category: Category) -> str | None:
-    wikidata_id = tags.get("brand:wikidata")
-    if wikidata_id and wikidata_id in get_brand_ids_by_wikidata_id():
-        return get_brand_ids_by_wikidata_id()[wikidata_id]
-    brand_words = normalise_words(tags["brand"]) if "brand" in tags else ""
-    for brand, pattern in get_name_patterns(category):
-        if pattern.search(name_words) or (brand_words and pattern.search(brand_words)):
-            # Another Wikidata id means another brand with a similar name.
-            return None if wikidata_id and brand.outlet_rule.wikidata_id else brand.id
+    wikidata_id = tags.get("brand:wikidata", "")
+    if brand := get_brands_by_wikidata_id().get(wikidata_id):
+        # A mapper who renames an outlet to the next tenant often leaves the brand tags behind.
+        is_plausible = category in brand.outlet_rule.categories or is_brand_name(brand, name_words)
+        return brand.id if is_plausible else None
+    names = [name_words, normalise_words(tags["brand"])] if "brand" in tags else [name_words]
+    for brand in get_brands_in_category(category):
+        for name in names:
+            if is_brand_name(brand, name):
+                # Another Wikidata id means another brand with a similar name.
+                return None if wikidata_id and brand.outlet_rule.wikidata_id else brand.id
     return None

@@ -7,7 +7,7 @@ from mauka.importer.osm.tags import compile_words
 
 # In precedence order: "Sharma Medical and General Store" is a pharmacy.
 WORDS_BY_CATEGORY = {
-    Category.PHARMACY: r"medicals?|medicos?|chemists?|pharma|pharmacy|medicines?|मेडिकल",
+    Category.PHARMACY: r"medicals?|medicos?|chemists?|pharma|pharmacy|medicines?|med ?plus|मेडिकल",
     Category.LABORATORY: r"diagnostics?|patholog\w+|path ?labs?|labs?|laborator\w+|thyrocare",
     Category.PRESCHOOL: (
         r"pre ?school|play ?(?:school|home|group|way)|day ?care|kidzee|euro ?kids|creche"
@@ -16,8 +16,8 @@ WORDS_BY_CATEGORY = {
     Category.COPYSHOP: r"xerox|zerox|photo ?stat|photo ?cop\w+|printers?|prints?|printing|cyber",
     Category.FLOUR_MILL: r"(?:flour|floor|atta|aata) ?mills?|chakki|girni|चक्की",
     Category.TAILOR: r"tailors?|tailoring(?! materials?)|टेलर्स",
-    Category.CATERER: r"caterers?|catering|tiffin services?",
-    Category.RESTAURANT: r"restaurant|dhaba|bhojanalaya?",
+    Category.CATERER: r"caterers?|catering(?! stall)|tiffin services?",
+    Category.RESTAURANT: r"restaurant|pizza|pizzeria|dhaba|bhojanalaya?",
     Category.BAKERY: r"bakery|bakers?|bakeries|cakes?|bakes?|pastry|pastries|बेकरी",
     Category.SWEETS: r"sweets|sweet (?:shop|house|mart|corner|cent\w+)|mithai|misth\w+|स्वीट्स",
     Category.JUICE: r"juices?|lassi|sugar ?cane|ras?wanti|जूस",
@@ -36,7 +36,7 @@ WORDS_BY_CATEGORY = {
     Category.JEWELLERY: r"jewel\w+",
     Category.FOOTWEAR: r"foot ?wears?|shoes?(?! repair)",
     Category.CLOTHES: r"garments?|textiles?|sarees?|cloth\w*|fashions?|boutique|readymades?",
-    Category.BEAUTY: r"beauty|ladies parlou?r",
+    Category.BEAUTY: r"(?<!gents )(?<!mens )beauty|ladies parlou?r",
     Category.HAIRDRESSER: r"saloo?n|barber|hair",
     Category.COSMETICS: r"cosmetics?|fancy|bangles?",
     Category.OPTICIAN: r"opticals?|opticians?",

@@ -26,7 +26,7 @@ HEADCOUNT_BY_TYPE = {
     PoiType.CLINIC: Headcount(40),
     PoiType.APARTMENT: Headcount(0),
     PoiType.METRO_STATION: Headcount(6000),
-    PoiType.RAIL_STATION: Headcount(4000),
+    PoiType.RAIL_STATION: Headcount(4000, per_hectare=1000, minimum=4000, maximum=20_000),
     PoiType.BUS_STATION: Headcount(1500, per_hectare=5000, minimum=1500, maximum=10_000),
     PoiType.BUS_STOP: Headcount(200),
     PoiType.MARKETPLACE: Headcount(800, per_hectare=2000, minimum=500, maximum=5000),

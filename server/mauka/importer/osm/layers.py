@@ -113,6 +113,8 @@ def read_layer(path: Path, layer_name: str, where: str, work_directory: Path) ->
     way_ids = columns.get("osm_way_id", [None] * len(geometries))
     edit_dates = columns["osm_timestamp"].astype("datetime64[D]").tolist()
     last_edit_date = max(filter(None, edit_dates), default=MISSING_DATE)
+    # pyogrio reads the file twice, first to count the features, so each line is logged twice.
+    log_lines = set(log_path.read_text(errors="replace").splitlines())
     return Layer(
         ids=[
             f"w{way_id}" if way_id else f"{ID_PREFIXES[layer_name]}{osm_id}"
@@ -122,5 +124,5 @@ def read_layer(path: Path, layer_name: str, where: str, work_directory: Path) ->
         geometries_wkb=geometries.tolist(),
         last_edit_date=None if last_edit_date == MISSING_DATE else last_edit_date,
         header_box=BoundingBox(*bounds) if bounds else None,
-        discarded_way_count=log_path.read_text(errors="replace").count(DISCARDED_WAY_LOG_TEXT),
+        discarded_way_count=sum(DISCARDED_WAY_LOG_TEXT in line for line in log_lines),
     )

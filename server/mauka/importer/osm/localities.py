@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from mauka.enums import LocalityKind
 from mauka.importer.osm.features import Site, Tags
-from mauka.importer.osm.tags import remove_accents
+from mauka.importer.osm.tags import get_name, remove_accents
 from mauka.localities.search_keys import build_search_keys
 
 KIND_BY_PLACE = {
@@ -39,7 +39,7 @@ class LocalityPlace:
 
 def build_locality(site: Site, tags: Tags, name_words: str) -> LocalityPlace | None:
     kind = KIND_BY_PLACE.get(tags.get("place", ""))
-    name = remove_accents(tags.get("name:en") or tags.get("name", "")).strip()
+    name = remove_accents(get_name(tags))
     # Some imports name a place after its tag: `place=locality`, `name=Locality`.
     if kind is None or not name or name_words in KIND_BY_PLACE:
         return None

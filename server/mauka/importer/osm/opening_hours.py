@@ -17,12 +17,17 @@ EARLIEST_BARE_MORNING_HOUR = 6
 
 DAY_CODES = ("mo", "tu", "we", "th", "fr", "sa", "su")
 DAY = r"\b(mo|tu|we|th|fr|sa|su)(?:n|e|es|d|dnes|u|ur|urs|i|t|tur)?(?:day)?s?\b"
-TIME = r"(\d{1,2})(?:[:.](\d\d))?\s*(?:([ap])\.?m\b\.?)?"
+TIME = r"(\d{1,2})(?:[:.]?(\d\d))?\s*(?:([ap])\.?m\b\.?)?"
 RANGE_SEPARATOR = r"\s*(?:[-–—]|to|till)\s*"
 DAY_RANGE_PATTERN = re.compile(f"{DAY}(?:{RANGE_SEPARATOR}{DAY})?")
-TIME_RANGE_PATTERN = re.compile(rf"(?<![\d:.]){TIME}{RANGE_SEPARATOR}{TIME}(?![\d:])", re.ASCII)
-ALWAYS_OPEN_PATTERN = re.compile(r"24\s*[/x*]\s*7|(?<![\d:-])24\s*(?:hours|hrs)")
-COMMENT_PATTERN = re.compile(r'"[^"]*"')
+TIME_RANGE_PATTERN = re.compile(rf"(?<![\d:.]){TIME}{RANGE_SEPARATOR}{TIME}(?![\d:])")
+# Comments, and other spellings of times.
+REPLACEMENT_BY_PATTERN = {
+    re.compile(r'"[^"]*"'): "",
+    re.compile(r"24\s*[/x*]\s*7|(?<![\d:-])24\s*(?:hours|hrs)"): "00:00-24:00",
+    re.compile(r"(?:12\s*)?noon"): "12 pm",
+    re.compile(r"(?:12\s*)?midnight"): "12 am",
+}
 # A semicolon, or a comma between one rule's times and the next rule's days.
 RULE_SEPARATOR_PATTERN = re.compile(r";|(?:(?<=\d)|(?<=[ap]m)|(?<=off))\s*,\s*(?=[a-z])")
 # Holidays and nth weekdays (Sa[2]) are exceptions, which do not change the typical day.
@@ -40,7 +45,9 @@ class Hours(NamedTuple):
 @lru_cache(maxsize=4096)
 def parse_opening_hours(value: str) -> Hours | None:
     """Return the first opening and last closing that most weekdays share, or None if unknown."""
-    text = ALWAYS_OPEN_PATTERN.sub("00:00-24:00", COMMENT_PATTERN.sub("", value.lower()))
+    text = value.lower()
+    for pattern, replacement in REPLACEMENT_BY_PATTERN.items():
+        text = pattern.sub(replacement, text)
     ranges_by_day: dict[int, list[Hours]] = {}
     days = set(range(len(DAY_CODES)))
     for rule in RULE_SEPARATOR_PATTERN.split(text):
@@ -111,7 +118,7 @@ def get_span(ranges: list[Hours]) -> Hours:
     first, *others = sorted(ranges)
     closes_at = max(hours.closes_at for hours in ranges)
     # "00:00-01:00,11:00-24:00" is one shift that runs past midnight.
-    is_split_at_midnight = first.opens_at == 0 and closes_at == MINUTES_PER_DAY
+    is_split_at_midnight = first.opens_at == 0 and closes_at >= MINUTES_PER_DAY - 1
     next_day_closes_at = first.closes_at + MINUTES_PER_DAY
     if is_split_at_midnight and next_day_closes_at <= LATEST_CLOSING:
         first, closes_at = others[0], next_day_closes_at

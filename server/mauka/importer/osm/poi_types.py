@@ -62,6 +62,9 @@ COLLEGE_PATTERN = compile_words(
     r"colleges?|institutes?|institutions?|polytechnic|maha ?vidyalaya?|academy|school|campus|iti"
     r"|महाविद्यालय"
 )
+FACILITY_PATTERN = compile_words(
+    r"department|dept|library|hostel|office|council|cent(?:re|er)|auditorium|lab|block|canteen"
+)
 SCHOOL_PATTERN = compile_words(r"school|vidyalaya?|convent|विद्यालय")
 CLINIC_PATTERN = compile_words(r"(?:poly)?clinics?|dispensary|dental|phc|uphc|health cent\w+")
 HOSPITAL_PATTERN = compile_words(r"hospitals?")
@@ -105,19 +108,32 @@ def find_building_type(site: Site, tags: Tags) -> PoiType | None:
 
 def refine_poi_type(poi_type: PoiType, tags: Tags, name_words: str) -> PoiType | None:
     match poi_type:
-        case PoiType.UNIVERSITY if not UNIVERSITY_PATTERN.search(name_words):
+        case PoiType.UNIVERSITY if not is_university_name(name_words):
             return PoiType.COLLEGE
         case PoiType.HOSPITAL if not HOSPITAL_PATTERN.search(name_words):
             return PoiType.CLINIC if CLINIC_PATTERN.search(name_words) else poi_type
         case PoiType.BUS_STATION if DEPOT_PATTERN.search(name_words):
             return PoiType.BUS_STOP
-        case PoiType.RAIL_STATION if tags.get("station") == "miniature":
+        # Map editors offer the station preset to someone who types "stationery".
+        case PoiType.RAIL_STATION if (
+            tags.get("station") == "miniature" or "stationery" in name_words
+        ):
             return None
         case PoiType.RAIL_STATION if (
             tags.get("station") in METRO_STATION_VALUES or tags.get("subway") == "yes"
         ):
             return PoiType.METRO_STATION
     return poi_type
+
+
+def is_university_name(name_words: str) -> bool:
+    return bool(UNIVERSITY_PATTERN.search(name_words) and not FACILITY_PATTERN.search(name_words))
+
+
+def is_college_name(name_words: str) -> bool:
+    """Return whether the name is that of a whole institution, not of one of its facilities."""
+    is_college = COLLEGE_PATTERN.search(name_words) and not FACILITY_PATTERN.search(name_words)
+    return bool(is_college) or is_university_name(name_words)
 
 
 def find_education_type(name_words: str) -> PoiType | None:

@@ -7,10 +7,9 @@ from mauka.enums import Category, PoiKind, PoiType
 from mauka.importer.osm.features import Site, Tags
 from mauka.importer.osm.headcounts import estimate_headcount
 from mauka.importer.osm.poi_types import (
-    COLLEGE_PATTERN,
-    UNIVERSITY_PATTERN,
     find_building_type,
     find_poi_type,
+    is_college_name,
 )
 from mauka.importer.osm.suppliers import find_supplied_categories
 from mauka.importer.osm.tags import compile_words, get_name, is_marked_closed
@@ -89,7 +88,7 @@ def build_supplier(site: Site, tags: Tags, name_words: str) -> PoiPlace | None:
 def is_possible_part(poi_type: PoiType, name_words: str, is_building_only: bool) -> bool:
     match poi_type:
         case PoiType.COLLEGE:
-            return not (COLLEGE_PATTERN.search(name_words) or UNIVERSITY_PATTERN.search(name_words))
+            return not is_college_name(name_words)
         case PoiType.SCHOOL | PoiType.HOSPITAL:
             return is_building_only or not name_words
         case PoiType.APARTMENT:

@@ -72,7 +72,7 @@ BUYERS_BY_SHOP = {
 }
 WHOLESALE_SHOP_VALUES = frozenset({"wholesale", "trade", "distributor"})
 WHOLESALE_PATTERN = compile_words(r"whole ?sal\w+|distributors?|stockists?|cash (?:and |n )?carry")
-MARKET_PATTERN = compile_words(r"mandi|mandai|apmc|market|market ?yard|bazaa?r|मंडी")
+MARKET_PATTERN = compile_words(r"apmc|(?:mandi|mandai|market|market ?yard|bazaa?r|मंडी)$")
 GOODS_KEYS = ("wholesale", "trade", "shop")
 
 

@@ -2,11 +2,11 @@
 
 import re
 import unicodedata
-from functools import lru_cache
+from functools import cache, lru_cache
 
 from mauka.importer.osm.features import Tags
 
-NAME_KEYS = ("name", "name:en", "brand")
+NAME_KEYS = ("name:en", "name", "brand")
 LIFECYCLE_FLAG_KEYS = ("disused", "abandoned", "closed")
 CLOSED_NAME_SUFFIX = re.compile(
     r"[(\[,–-]\s*(?:permanently |now )?(?:closed|shut)(?: down| permanently| now)?\s*[)\]]?$",
@@ -31,7 +31,7 @@ def get_values(tags: Tags, key: str) -> tuple[str, ...]:
 
 
 def get_name(tags: Tags) -> str:
-    """Return the name as written, or an empty string."""
+    """Return the English name, else the local one as written, or an empty string."""
     for key in NAME_KEYS:
         if key in tags:
             return tags[key].strip()
@@ -51,11 +51,12 @@ def normalise_words(text: str) -> str:
 
 
 def get_name_words(tags: Tags) -> str:
-    """Return the normalised English name, else the local one, for the name rules to match."""
-    name = tags.get("name:en") or get_name(tags)
+    """Return the normalised name, for the name rules to match."""
+    name = get_name(tags)
     return normalise_words(name) if name else ""
 
 
+@cache
 def compile_words(alternatives: str) -> re.Pattern[str]:
     """Compile a pattern that matches any of the `|`-separated `alternatives` as whole words."""
     return re.compile(rf"(?<!\S)(?:{alternatives})(?!\S)")
@@ -66,4 +67,4 @@ def is_marked_closed(tags: Tags) -> bool:
     for key in LIFECYCLE_FLAG_KEYS:
         if tags.get(key) == "yes":
             return True
-    return CLOSED_NAME_SUFFIX.search(get_name(tags)) is not None
+    return CLOSED_NAME_SUFFIX.search(tags.get("name", "").rstrip()) is not None
