@@ -20,7 +20,8 @@ CONNECT_TIMEOUT_S = 3
 def create_database_engine(database_url: str, **options: Any) -> Engine:
     """Return an engine for `database_url`; `options` are those of `create_engine`."""
     url = make_url(database_url).set(drivername="postgresql+psycopg")
-    url = url.update_query_dict({"connect_timeout": str(CONNECT_TIMEOUT_S), **url.query})
+    if "connect_timeout" not in url.query:
+        url = url.update_query_dict({"connect_timeout": str(CONNECT_TIMEOUT_S)})
     return create_engine(url, **{"pool_pre_ping": True, "hide_parameters": True, **options})
 
 

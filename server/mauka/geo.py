@@ -63,10 +63,15 @@ def create_location_index(name: str, **options: Any) -> Index:
     return Index(name, location, postgresql_using="gist", **options)
 
 
+def build_location(table: Any) -> ColumnElement[Any]:
+    """Return the indexed expression of `table`, a model with `lat` and `lng` columns."""
+    return func.point(table.lng, table.lat)
+
+
 def build_box_filter(table: Any, box: BoundingBox) -> ColumnElement[bool]:
-    """Match the rows of `table`, a model with `lat` and `lng` columns, that lie in `box`."""
+    """Match the rows of `table` that lie in `box`."""
     sql_box = func.box(func.point(box.west, box.south), func.point(box.east, box.north))
-    return func.point(table.lng, table.lat).bool_op("<@")(sql_box)
+    return build_location(table).bool_op("<@")(sql_box)
 
 
 def build_squared_distance(table: Any, origin: Point) -> ColumnElement[float]:

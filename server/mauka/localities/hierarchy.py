@@ -1,19 +1,27 @@
 """Resolution of locality rows to distinct localities, each with its city or state."""
 
 from collections.abc import Sequence
-from typing import NamedTuple
+from functools import cache
+from typing import Any, NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import or_
-from sqlmodel import Session
+from sqlalchemy import ARRAY, ColumnElement, Float, Select, bindparam, func
+from sqlmodel import Session, col
 
 from mauka.api.schemas.localities import Locality
 from mauka.area.lookup import get_state_names
 from mauka.enums import LocalityKind
-from mauka.geo import METRES_PER_DEGREE, Point, build_box_filter
-from mauka.localities.duplicates import merge_duplicates
-from mauka.localities.rows import MAX_RADIUS_M, URBAN_KINDS, LocalityRow, read_rows, select_rows
+from mauka.geo import Point, build_location
+from mauka.localities.duplicates import MIN_CROSS_SOURCE_DISTANCE_M, merge_duplicates
+from mauka.localities.rows import (
+    MAX_RADIUS_M,
+    RADIUS_M,
+    URBAN_KINDS,
+    LocalityRow,
+    read_rows,
+    select_rows,
+)
 from mauka.tables.localities import IS_URBAN, LocalityRecord
 
 # A major city is never part of another (Thane), and absorbs smaller towns in its radius.
@@ -21,9 +29,10 @@ MAJOR_CITY_POPULATION = 1_000_000
 # A suburb or neighbourhood implies a town, so it accepts one from beyond that town's radius.
 URBAN_AREA_KINDS = frozenset({LocalityKind.SUBURB, LocalityKind.NEIGHBOURHOOD})
 URBAN_AREA_RADIUS_FACTOR = 1.5
-# Rows are snapped to this grid, so that neighbours share one box in the query for their towns.
-QUERY_GRID_DEG = 0.2
-QUERY_RADIUS_M = MAX_RADIUS_M * URBAN_AREA_RADIUS_FACTOR + QUERY_GRID_DEG / 2 * METRES_PER_DEGREE
+# Rows are snapped to this grid, so that neighbours share one index lookup for their towns.
+QUERY_GRID_DEG = 0.1
+# A degree of longitude at India's northern tip. Dividing by it overestimates, so misses no town.
+MIN_METRES_PER_DEGREE = Point(37.5, 77).metres_per_degree_lng
 COUNTRY_NAME = "India"
 
 
@@ -34,12 +43,12 @@ class ResolvedLocality(NamedTuple):
 
     def to_response(self) -> Locality:
         row = self.row
-        parent_name = self.city_name or self.state_name or COUNTRY_NAME
+        parent_name = self.city_name or self.state_name
         return Locality(
             id=row.id,
             name=row.name,
             kind=row.kind,
-            parent_name=parent_name,
+            parent_name=COUNTRY_NAME if parent_name in ("", row.name) else parent_name,
             lat=row.lat,
             lng=row.lng,
         )
@@ -49,13 +58,30 @@ def get_row_states(rows: Sequence[LocalityRow]) -> list[str]:
     return get_state_names(np.array([row.lat for row in rows]), np.array([row.lng for row in rows]))
 
 
+@cache
+def build_surrounding_towns_query() -> Select[Any]:
+    """Select the towns near the grid points in the array parameters `lats` and `lngs`."""
+    arrays = (bindparam(name, type_=ARRAY(Float)) for name in ("lngs", "lats"))
+    cells = func.unnest(*arrays).table_valued("cell_lng", "cell_lat").render_derived()
+    centre = func.point(cells.c.cell_lng, cells.c.cell_lat)
+
+    def is_within(distance_m: Any) -> ColumnElement[bool]:
+        circle = func.circle(centre, distance_m / MIN_METRES_PER_DEGREE + QUERY_GRID_DEG)
+        return build_location(LocalityRecord).bool_op("<@")(circle)
+
+    distance_m = func.greatest(
+        RADIUS_M * URBAN_AREA_RADIUS_FACTOR, MIN_CROSS_SOURCE_DISTANCE_M, type_=Float
+    )
+    # The index answers the constant bound; the other depends on each town's radius.
+    is_nearby = is_within(MAX_RADIUS_M * URBAN_AREA_RADIUS_FACTOR) & is_within(distance_m)
+    return select_rows().join(cells, is_nearby).where(IS_URBAN).distinct(col(LocalityRecord.id))
+
+
 def read_surrounding_towns(session: Session, rows: Sequence[LocalityRow]) -> list[LocalityRow]:
     """Return every town and city that may contain or duplicate one of `rows`."""
     cells = {(round(row.lat / QUERY_GRID_DEG), round(row.lng / QUERY_GRID_DEG)) for row in rows}
-    centres = (Point(lat * QUERY_GRID_DEG, lng * QUERY_GRID_DEG) for lat, lng in sorted(cells))
-    boxes = (centre.get_bounding_box(QUERY_RADIUS_M) for centre in centres)
-    is_nearby = or_(*(build_box_filter(LocalityRecord, box) for box in boxes))
-    return read_rows(session, select_rows().where(IS_URBAN, is_nearby))
+    lats, lngs = (np.array(list(cells)) * QUERY_GRID_DEG).T.tolist()
+    return read_rows(session, build_surrounding_towns_query(), lats=lats, lngs=lngs)
 
 
 def find_city_names(rows: Sequence[LocalityRow], states: NDArray[np.str_]) -> list[str | None]:
@@ -74,7 +100,7 @@ def find_city_names(rows: Sequence[LocalityRow], states: NDArray[np.str_]) -> li
     )
     city_names = np.full(len(rows), None)
     best_costs = np.full(len(rows), np.inf)
-    for index in np.flatnonzero(is_urban):
+    for index in np.flatnonzero(is_urban).tolist():
         town = rows[index]
         ratios = np.hypot(*Point(town.lat, town.lng).to_offset(lats, lngs)) / town.radius_m
         is_child = (ratios <= max_ratios) & (states == states[index])

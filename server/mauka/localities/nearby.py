@@ -8,9 +8,9 @@ from sqlmodel import Session, col
 
 from mauka.api.schemas.localities import Locality
 from mauka.enums import LocalityKind
-from mauka.geo import Point, build_box_filter
+from mauka.geo import Point, build_box_filter, build_location
 from mauka.localities.hierarchy import ResolvedLocality, resolve_localities
-from mauka.localities.rows import URBAN_KINDS, read_rows, select_rows
+from mauka.localities.rows import MIN_RADIUS_M, read_rows, select_rows
 from mauka.tables.localities import IS_URBAN, LocalityRecord
 
 # Larger kinds have their own quota, so that a zoomed-out map has labels too.
@@ -22,6 +22,8 @@ TOWN_COUNT = 12
 TOWN_DISTANCE_M = 100_000
 # Added to each distance, so that a suburb outranks a slightly nearer neighbourhood.
 DISTANCE_OFFSET_M = 400
+# A town inside a city competes as a suburb does, whatever its population.
+MAX_AREA_RADIUS_M = MIN_RADIUS_M[LocalityKind.SUBURB]
 
 
 @dataclass(frozen=True)
@@ -33,11 +35,10 @@ class Surroundings:
 
 
 def select_nearest(pin: Point, max_distance_m: int, count: int) -> Select[Any]:
-    location = func.point(LocalityRecord.lng, LocalityRecord.lat)
     return (
         select_rows()
         .where(build_box_filter(LocalityRecord, pin.get_bounding_box(max_distance_m)))
-        .order_by(location.op("<->")(func.point(pin.lng, pin.lat)))
+        .order_by(build_location(LocalityRecord).op("<->")(func.point(pin.lng, pin.lat)))
         .limit(count)
     )
 
@@ -59,13 +60,15 @@ def read_nearby_localities(session: Session, pin: Point) -> list[ResolvedLocalit
 def rank_for_address(locality: ResolvedLocality, distance_m: float) -> tuple[int, float]:
     """Return a sort key that is lowest for the name that a resident would give.
 
-    That is an area that contains the pin, else a town that does, else the nearest boundary.
+    That is a town's area that contains the pin, else a town or village that does, else the
+    locality with the nearest boundary.
     """
     row = locality.row
     if distance_m > row.radius_m:
         return 2, distance_m - row.radius_m
-    is_area = row.kind not in URBAN_KINDS
-    return (0 if is_area else 1), (distance_m + DISTANCE_OFFSET_M) / row.radius_m
+    if locality.city_name:
+        return 0, (distance_m + DISTANCE_OFFSET_M) / min(row.radius_m, MAX_AREA_RADIUS_M)
+    return 1, (distance_m + DISTANCE_OFFSET_M) / row.radius_m
 
 
 def find_surroundings(session: Session, pin: Point) -> Surroundings:

@@ -1,5 +1,6 @@
 """The locality columns that the search and the address read."""
 
+from functools import cache
 from typing import Any, NamedTuple
 
 from sqlalchemy import Float, Select, func, literal_column, select
@@ -45,6 +46,7 @@ class LocalityRow(NamedTuple):
     search_keys: list[str]
 
 
+@cache
 def select_rows() -> Select[Any]:
     """Select the fields of `LocalityRow`, in order."""
     return select(
@@ -60,5 +62,5 @@ def select_rows() -> Select[Any]:
     )
 
 
-def read_rows(session: Session, statement: Executable) -> list[LocalityRow]:
-    return [LocalityRow(*row) for row in session.connection().execute(statement).all()]
+def read_rows(session: Session, statement: Executable, **parameters: Any) -> list[LocalityRow]:
+    return [LocalityRow(*row) for row in session.connection().execute(statement, parameters).all()]

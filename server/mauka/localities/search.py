@@ -1,5 +1,6 @@
 """Locality search by name, such as "indira nagar" or "Civil Lines, Prayagraj"."""
 
+import re
 from collections.abc import Iterator
 from typing import Any
 
@@ -9,10 +10,11 @@ from sqlmodel import Session, col
 
 from mauka.api.schemas.localities import Locality
 from mauka.area.states import load_states
+from mauka.enums import LocalityKind
 from mauka.geo import Point, build_radius_filter, build_squared_distance
-from mauka.localities.hierarchy import get_row_states, resolve_localities
+from mauka.localities.hierarchy import ResolvedLocality, get_row_states, resolve_localities
 from mauka.localities.rows import RADIUS_M, LocalityRow, read_rows, select_rows
-from mauka.localities.search_keys import build_phonetic_key, normalise_name
+from mauka.localities.search_keys import build_phonetic_key, is_similar, normalise_name
 from mauka.tables.localities import IS_URBAN, LocalityRecord
 
 MAX_RESULT_COUNT = 10
@@ -27,6 +29,7 @@ ALTERNATE_PREFIX_FACTOR = 0.5
 NEARBY_FACTOR = 2.5
 NEARBY_RADIUS_M = 40_000
 
+POSTAL_CODE = re.compile(r"\b\d{6}\b")
 MAX_QUALIFIER_COUNT = 3
 MAX_QUALIFIER_WORD_COUNT = 2
 MAX_QUALIFIER_TOWN_COUNT = 3
@@ -73,7 +76,8 @@ def find_rows(
     statement = select_rows().where(*filters).order_by(*build_order(key, pin)).limit(row_count)
     rows = read_rows(session, statement.where(match_prefix(key)))
     if not rows and (phonetic_key := build_phonetic_key(key)):
-        return read_rows(session, statement.where(match_lexemes(f"'{phonetic_key}'")))
+        rows = read_rows(session, statement.where(match_lexemes(f"'{phonetic_key}'")))
+        return [row for row in rows if is_similar(key, row.search_keys)]
     return rows
 
 
@@ -108,6 +112,13 @@ def find_qualified_rows(
     )
 
 
+def split_trailing_words(name: str) -> list[tuple[str, str]]:
+    """Return each way to read the last words of `name` as a qualifier without its comma."""
+    words = name.split()
+    counts = range(1, min(len(words) - 1, MAX_QUALIFIER_WORD_COUNT) + 1)
+    return [(" ".join(words[:-count]), " ".join(words[-count:])) for count in counts]
+
+
 def find_candidate_rows(
     session: Session, query: str, pin: Point | None
 ) -> Iterator[list[LocalityRow]]:
@@ -117,19 +128,31 @@ def find_candidate_rows(
     for qualifier in qualifiers:
         yield find_qualified_rows(session, name, qualifier, pin)
     yield find_rows(session, name, pin, MAX_ROW_COUNT)
-    words = name.split()
-    for word_count in range(1, min(len(words) - 1, MAX_QUALIFIER_WORD_COUNT) + 1):
-        head, tail = " ".join(words[:-word_count]), " ".join(words[-word_count:])
+    splits = split_trailing_words(name)
+    for head, tail in splits:
         yield find_qualified_rows(session, head, tail, pin)
-    # "MG Road, Bengaluru" names a street, which is no locality; its city is the nearest answer.
+    # For a street or an unmapped area ("MG Road, Bengaluru"), its city is the nearest answer.
     for qualifier in qualifiers:
         yield find_rows(session, qualifier, pin, MAX_ROW_COUNT)
+    for _, tail in splits:
+        towns = find_rows(session, tail, pin, 1, col(LocalityRecord.kind) == LocalityKind.CITY)
+        yield [town for town in towns if normalise_name(tail) in town.search_keys]
+
+
+def remove_repeated_labels(localities: list[ResolvedLocality]) -> list[ResolvedLocality]:
+    """Keep the first of a city's areas with one name, since a user cannot tell them apart."""
+    first_by_label: dict[object, ResolvedLocality] = {}
+    for item in localities:
+        label = (normalise_name(item.row.name), item.city_name) if item.city_name else item.row.id
+        first_by_label.setdefault(label, item)
+    return list(first_by_label.values())
 
 
 def search_localities(session: Session, query: str, pin: Point | None) -> list[Locality]:
     """Return the best matches for `query`, favouring large localities and those near `pin`."""
+    query = POSTAL_CODE.sub("", query)
     if not normalise_name(query):
         return []
     rows = next(filter(None, find_candidate_rows(session, query, pin)), [])
-    localities = resolve_localities(session, rows[:MAX_ROW_COUNT])
+    localities = remove_repeated_labels(resolve_localities(session, rows[:MAX_ROW_COUNT]))
     return [locality.to_response() for locality in localities[:MAX_RESULT_COUNT]]

@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
+from difflib import get_close_matches
 
 # PostgreSQL rejects a lexeme over 2,047 bytes.
 MAX_KEY_LENGTH = 100
@@ -20,6 +21,8 @@ PHONETIC_KEY_PREFIX = "~"
 MIN_PHONETIC_KEY_LENGTH = 3
 PHONETIC_TRANSLATION = str.maketrans("wzqcf", "vjkkp", "aeiouyh")
 REPEATED_LETTER = re.compile(r"([a-z])\1+")
+# "banglore" and "bangalore" score 0.94; "andheri" and "indore", with one phonetic key, 0.62.
+MIN_SIMILARITY = 0.75
 
 
 def normalise_name(name: str) -> str:
@@ -40,6 +43,11 @@ def build_phonetic_key(key: str) -> str:
     consonants = initial_vowel + REPEATED_LETTER.sub(r"\1", key).translate(PHONETIC_TRANSLATION)
     is_usable = key.isascii() and len(consonants) >= MIN_PHONETIC_KEY_LENGTH
     return PHONETIC_KEY_PREFIX + consonants if is_usable else ""
+
+
+def is_similar(key: str, search_keys: Iterable[str]) -> bool:
+    """Return whether `key` is spelt nearly as one of `search_keys`, to confirm a phonetic match."""
+    return bool(get_close_matches(key, search_keys, cutoff=MIN_SIMILARITY))
 
 
 def build_search_keys(name: str, alternate_names: Iterable[str] = ()) -> list[str]:
