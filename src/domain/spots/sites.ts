@@ -18,7 +18,7 @@ const DETOUR_FACTOR = 1.4;
 export const WALKING_RADIUS_M = WALKING_DISTANCE_M / DETOUR_FACTOR;
 
 const HEADCOUNT_PER_BUSINESS = 300;
-const MAX_POI_ACTIVITY = 10;
+const MAX_POI_ACTIVITY = 3;
 // Queries return few points, so leaves smaller than the default of 64 are faster.
 const INDEX_NODE_SIZE = 8;
 
@@ -45,7 +45,12 @@ export function getKernelWeight(distanceM: number, radiusM: number): number {
   return 1 - ratio * ratio;
 }
 
-export function getPoiActivity({ headcount }: Poi): number {
+/**
+ * Only stops and markets put their people on the street. Counting a campus or an office too would
+ * draw spots inside its walls, and its people are scored as customers already.
+ */
+export function getPoiActivity({ kind, headcount }: Poi): number {
+  if (GROUP_BY_POI_KIND[kind] !== 'commuters') return 0;
   return Math.min(headcount / HEADCOUNT_PER_BUSINESS, MAX_POI_ACTIVITY);
 }
 
