@@ -60,7 +60,9 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.config.{js,ts}', 'src/testing/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+    languageOptions: {
+      globals: { __dirname: 'readonly', jest: 'readonly', beforeEach: 'readonly' },
+    },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   restrictImports(['index.ts', 'src/**/*.{ts,tsx}'], []),

@@ -1,4 +1,4 @@
-/** Returns the API address on `host`, the machine that runs `npm run dev`. */
-export function getDevApiUrl(host: string): string {
-  return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
+/** Returns the address of the API that `npm run dev` starts beside the bundler at `bundlerUrl`. */
+export function getDevApiUrl(bundlerUrl: string): string {
+  return `http://${new URL(bundlerUrl).hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 }

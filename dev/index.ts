@@ -2,15 +2,28 @@
 import '@expo/metro-runtime';
 
 import Constants from 'expo-constants';
+import { NativeModules } from 'react-native';
 
+import { loadMapboxMap } from '@/components/map/mapbox/loadMapboxMap';
 import { registerApp } from '@/registerApp';
-import { storeBilling } from '@/services/billing';
+import { deviceLocation } from '@/services/location';
+import { devicePdfExporter } from '@/services/pdf';
 
 import { getDevApiUrl } from './apiUrl';
+import { createFakeBilling } from './billing.fake';
+import { BillingControl } from './BillingControl';
 
-const [bundlerHost] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
+// Expo Go names the bundler in its manifest; a native debug build has only the bundle's URL.
+const hostUri = Constants.expoConfig?.hostUri;
+const bundlerUrl = hostUri
+  ? `http://${hostUri}`
+  : NativeModules.SourceCode.getConstants().scriptURL;
 
 registerApp({
-  apiUrl: getDevApiUrl(bundlerHost),
-  billing: storeBilling,
+  apiUrl: getDevApiUrl(bundlerUrl),
+  billing: createFakeBilling(),
+  location: deviceLocation,
+  pdf: devicePdfExporter,
+  TileMap: loadMapboxMap(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+  SettingsFooter: BillingControl,
 });

@@ -2,11 +2,18 @@
 import '@expo/metro-runtime';
 
 import { registerApp } from '@/registerApp';
-import { storeBilling } from '@/services/billing';
+import { deviceLocation } from '@/services/location';
 
 import { getDevApiUrl } from './apiUrl';
+import { createFakeBilling } from './billing.fake';
+import { BillingControl } from './BillingControl';
+import { browserPdfExporter } from './pdf.fake';
 
 registerApp({
-  apiUrl: getDevApiUrl(window.location.hostname),
-  billing: storeBilling,
+  apiUrl: getDevApiUrl(window.location.href),
+  billing: createFakeBilling(),
+  location: deviceLocation,
+  pdf: browserPdfExporter,
+  TileMap: null,
+  SettingsFooter: BillingControl,
 });

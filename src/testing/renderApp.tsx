@@ -4,14 +4,24 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ServicesContext } from '@/hooks/useServices';
 import { queryClient } from '@/http/queryClient';
 import { storeBilling } from '@/services/billing';
+import { devicePdfExporter } from '@/services/pdf';
 import type { Services } from '@/services/types';
+
+import { createFakeLocation } from './fakeLocation';
 
 /** Renders the app's real routes at `initialUrl`. */
 export async function renderApp(
   initialUrl: string,
   serviceOverrides: Partial<Services> = {},
 ): Promise<void> {
-  const services: Services = { apiUrl: '', billing: storeBilling, ...serviceOverrides };
+  const services: Services = {
+    apiUrl: '',
+    billing: storeBilling,
+    location: createFakeLocation(),
+    pdf: devicePdfExporter,
+    TileMap: null,
+    ...serviceOverrides,
+  };
   queryClient.clear();
   await renderRouter('./src/app', {
     initialUrl,

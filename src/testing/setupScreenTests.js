@@ -14,3 +14,5 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+beforeEach(() => require('./appState').resetAppState());

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { Platform, type ScrollViewProps, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,14 +29,23 @@ export function useScreenContentStyle(bottomInset?: number): ViewStyle {
 interface ScreenScrollViewProps extends PropsWithChildren {
   /** The height of whatever covers the bottom edge. Defaults to the safe area. */
   bottomInset?: number;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** A column of cards that keeps a focused field above the keyboard. */
-export function ScreenScrollView({ children, bottomInset }: ScreenScrollViewProps): ReactElement {
+export function ScreenScrollView({
+  children,
+  bottomInset,
+  onScroll,
+}: ScreenScrollViewProps): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      // The iOS number pad has no key that closes it.
+      keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+      onScroll={onScroll}
+      scrollEventThrottle={16}
       style={{ flex: 1 }}
       contentContainerStyle={useScreenContentStyle(bottomInset)}
     >
