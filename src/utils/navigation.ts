@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { CustomerGroup } from '@/domain/ideas/catalogue';
+
 /** Goes back, or to the Scan tab when a deep link opened the current screen. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -18,4 +20,10 @@ export function getIdeasPath(scanId: string): string {
 
 export function getIdeaPath(scanId: string, ideaId: string, page?: IdeaPage): string {
   return `${getIdeasPath(scanId)}/${ideaId}${page ? `/${page}` : ''}`;
+}
+
+export type PlaceFilter = CustomerGroup | 'competitors';
+
+export function getIdeaPlacesPath(scanId: string, ideaId: string, filter: PlaceFilter): string {
+  return `${getIdeaPath(scanId, ideaId, 'places')}?filter=${filter}`;
 }

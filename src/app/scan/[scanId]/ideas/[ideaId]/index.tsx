@@ -1,0 +1,1 @@
+export { IdeaDetailScreen as default } from '@/components/screens/IdeaDetail/IdeaDetailScreen';

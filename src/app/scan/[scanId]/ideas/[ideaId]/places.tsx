@@ -1,0 +1,1 @@
+export { IdeaPlacesScreen as default } from '@/components/screens/IdeaPlaces/IdeaPlacesScreen';

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AreaMap } from '@/components/map/AreaMap';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useFormatDistance } from '@/hooks/useFormatDistance';
+import { getIdeaPlacesPath } from '@/utils/navigation';
+
+import { getCompetitorListing } from '../IdeaPlaces/placeListing';
+import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
+
+const NEAREST_COUNT = 3;
+
+export function CompetitorsCard({ scan, idea }: IdeaScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const formatDistance = useFormatDistance();
+  const { title, summary, places } = useMemo(
+    () => getCompetitorListing(scan, idea, formatDistance),
+    [scan, idea, formatDistance],
+  );
+  return (
+    <Card className="overflow-hidden p-0">
+      <View className="gap-1 p-4">
+        <Text variant="cardTitle" role="heading">
+          {title}
+        </Text>
+        <Text variant="caption">{summary}</Text>
+      </View>
+      {places.length > 0 && (
+        <>
+          <View className="h-60 overflow-hidden">
+            <AreaMap
+              label={t('ideaDetail.competitors.mapLabel')}
+              isInteractive={false}
+              focus={scan}
+              pin={scan}
+              radiusCircle={scan}
+              dots={places}
+            />
+          </View>
+          <View className="px-4 py-1">
+            {places.slice(0, NEAREST_COUNT).map(({ id, name, distanceM }) => (
+              <Fragment key={id}>
+                <ListRow title={name} value={formatDistance(distanceM)} />
+                <Divider />
+              </Fragment>
+            ))}
+            <ListRow
+              title={t('ideaDetail.competitors.seeAll')}
+              onPress={() => router.push(getIdeaPlacesPath(scan.id, idea.id, 'competitors'))}
+            />
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}

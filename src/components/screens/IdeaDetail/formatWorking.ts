@@ -1,0 +1,22 @@
+import { t } from '@/services/i18n';
+import { formatInteger, roundToSignificantDigits } from '@/utils/numbers';
+
+/** Three digits let a reader reproduce a product to within about 1%. */
+const WORKING_DIGITS = 3;
+
+export function formatFactor(factor: number): string {
+  return `× ${factor.toFixed(2)}`;
+}
+
+export function formatPeople(people: number): string {
+  return formatInteger(roundToSignificantDigits(people, WORKING_DIGITS));
+}
+
+export function formatRate(share: number): string {
+  return `${roundToSignificantDigits(share * 100, WORKING_DIGITS)}%`;
+}
+
+/** Distinguishes a count that rounds to zero from zero itself. */
+export function formatWalkIns(walkIns: number): string {
+  return walkIns > 0 && walkIns < 0.5 ? t('ideaDetail.walkIns.underOne') : formatInteger(walkIns);
+}
