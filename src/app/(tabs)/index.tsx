@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/screens/Root/NotFoundScreen';
+export { ScanScreen as default } from '@/components/screens/Scan/ScanScreen';

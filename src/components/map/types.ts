@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import type { ColorName } from '@/constants/colors';
 import type { LatLng } from '@/domain/geo/distance';
@@ -47,7 +47,13 @@ export interface AreaMapProps {
   label: string;
   /** The camera fits this circle inside `padding`, and again whenever its values change. */
   focus: Circle;
+  /** A new value fits the same `focus` again, after the user has moved the camera. */
+  focusKey?: unknown;
+  /** Called with the centre of the padded view when the camera comes to rest. */
+  onCameraIdle?: (centre: LatLng) => void;
   padding?: MapPadding;
+  /** A control for the bottom right corner, below the zoom buttons. */
+  accessory?: ReactNode;
   /** False ignores touches and hides the zoom buttons, for a map inside a scroll view. */
   isInteractive?: boolean;
   pin?: LatLng;

@@ -1,0 +1,65 @@
+/** The appearance and behaviour that both renderers share. */
+import minBy from 'lodash/minBy';
+
+import { createProjection, type LatLng } from '@/domain/geo/distance';
+
+import type { AreaMapProps, Circle, MapDot } from './types';
+
+export const RADIUS_LINE_WIDTH = 1.5;
+export const WALKING_RING_DASHES = [3, 4];
+export const CIRCLE_FILL_OPACITY = 0.14;
+export const DOT_HALO_WIDTH = 0.8;
+export const SELECTED_DOT = { radius: 8, ringWidth: 3 };
+/** The share of a heat cell's width that is painted; the rest separates it from its neighbours. */
+export const HEAT_CELL_FILL_SHARE = 0.9;
+
+export const HEAT_LEVEL_COUNT = 8;
+const MIN_HEAT_OPACITY = 0.1;
+const DIMMED_HEAT_FACTOR = 0.45;
+const DOT_TOUCH_RADIUS = 22;
+
+/** Quantises `weight`, between 0 and 1, so that cells of one opacity share a path. */
+export function getHeatOpacity(weight: number, isDimmed = false): number {
+  const level = Math.round(weight * (HEAT_LEVEL_COUNT - 1)) / (HEAT_LEVEL_COUNT - 1);
+  return (MIN_HEAT_OPACITY + (1 - MIN_HEAT_OPACITY) * level) * (isDimmed ? DIMMED_HEAT_FACTOR : 1);
+}
+
+/** Dots shrink as more of them share the view, so that streets stay distinct. */
+export function getDotRadius(dotCount: number): number {
+  if (dotCount <= 60) return 5;
+  if (dotCount <= 400) return 3.6;
+  return dotCount <= 1500 ? 2.7 : 1.8;
+}
+
+export function getDistinctWalkingRing({
+  walkingRing,
+  radiusCircle,
+}: Pick<AreaMapProps, 'walkingRing' | 'radiusCircle'>): Circle | undefined {
+  const isCoincident =
+    walkingRing?.lat === radiusCircle?.lat &&
+    walkingRing?.lng === radiusCircle?.lng &&
+    walkingRing?.radiusM === radiusCircle?.radiusM;
+  return isCoincident ? undefined : walkingRing;
+}
+
+export function getSelectedDot({ dots, selectedDotId }: AreaMapProps): MapDot | undefined {
+  return selectedDotId ? dots?.find(({ id }) => id === selectedDotId) : undefined;
+}
+
+export function getRadiusLabelPosition(circle: Circle): LatLng {
+  return createProjection(circle).toLatLng({ x: 0, y: circle.radiusM });
+}
+
+/** Handles a tap at `position`: it places a movable pin, and selects the nearest dot in reach. */
+export function handleMapPress(
+  { onPinMove, onDotPress, dots }: AreaMapProps,
+  position: LatLng,
+  metresPerPoint: number,
+): void {
+  onPinMove?.(position);
+  if (!onDotPress) return;
+  const { getDistanceM } = createProjection(position);
+  const nearestDot = minBy(dots, getDistanceM);
+  const isInReach = nearestDot && getDistanceM(nearestDot) <= DOT_TOUCH_RADIUS * metresPerPoint;
+  onDotPress(isInReach ? nearestDot.id : null);
+}

@@ -1,0 +1,104 @@
+import sortBy from 'lodash/sortBy';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MapSheetList } from '@/components/map/MapSheetContent';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { SECTOR_STYLES } from '@/constants/sectorStyles';
+import { createProjection } from '@/domain/geo/distance';
+import type { CategorySummary, SectorSummary } from '@/domain/scan/competitorSummary';
+import type { Competitor, ScanResult } from '@/domain/scan/types';
+import { useFormatBearing } from '@/hooks/useFormatBearing';
+
+import { describeCategory, describeRating, getShopKind, getShopName } from './describeShop';
+
+export interface ShopFilter {
+  sector: SectorSummary;
+  category: CategorySummary | null;
+}
+
+interface ShopFilterProps {
+  filter: ShopFilter;
+  onFilterChange: (filter: ShopFilter | null) => void;
+}
+
+function ShopFilterHeader({ filter, onFilterChange }: ShopFilterProps): ReactElement {
+  const { t } = useTranslation();
+  const { sector } = filter;
+  const { competitors, averageRating } = filter.category ?? sector;
+  const facts = [
+    t('report.shopCount', { count: competitors.length }),
+    describeRating(averageRating, 'averageRating'),
+    t('report.competitors.nearestFirst'),
+  ];
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row items-center gap-3">
+        <IconTile {...SECTOR_STYLES[sector.sector]} />
+        <View className="flex-1">
+          <Text variant="subheading" role="heading">
+            {t(`sectors.${sector.sector}`)}
+          </Text>
+          <Text variant="caption">{facts.join(' · ')}</Text>
+        </View>
+        <IconButton
+          icon={X}
+          label={t('report.competitors.allSectors')}
+          onPress={() => onFilterChange(null)}
+        />
+      </View>
+      {sector.categories.length > 1 && (
+        <ChipRow
+          label={t('report.competitors.category')}
+          options={[
+            { value: null, label: t('report.competitors.allCategories') },
+            ...sector.categories.map((value) => ({ value, label: describeCategory(value) })),
+          ]}
+          value={filter.category}
+          onChange={(category) => onFilterChange({ sector, category })}
+        />
+      )}
+    </View>
+  );
+}
+
+interface ShopsViewProps extends ShopFilterProps {
+  scan: ScanResult;
+  onSelect: (shop: Competitor) => void;
+}
+
+/** The shops of one sector or category, nearest first. */
+export function ShopsView({
+  scan,
+  filter,
+  onFilterChange,
+  onSelect,
+}: ShopsViewProps): ReactElement {
+  const formatBearing = useFormatBearing();
+  const { competitors } = filter.category ?? filter.sector;
+  const shops = useMemo(
+    () => sortBy(competitors, createProjection(scan).getDistanceM),
+    [competitors, scan],
+  );
+  return (
+    <MapSheetList
+      data={shops}
+      keyExtractor={(shop) => shop.placeId}
+      ListHeaderComponent={<ShopFilterHeader filter={filter} onFilterChange={onFilterChange} />}
+      renderItem={({ item: shop }) => (
+        <ListRow
+          title={getShopName(shop)}
+          subtitle={`${getShopKind(shop)} · ${formatBearing(scan, shop)}`}
+          value={shop.rating === null ? undefined : describeRating(shop.rating, 'rating')}
+          onPress={() => onSelect(shop)}
+        />
+      )}
+    />
+  );
+}

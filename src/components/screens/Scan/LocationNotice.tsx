@@ -1,0 +1,53 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import type { LocationStatus } from '@/hooks/useDeviceLocation';
+
+const APPEARANCES = {
+  undetermined: { tone: 'neutral', icon: LocateFixed },
+  slow: { tone: 'neutral', icon: LocateFixed },
+  denied: { tone: 'neutral', icon: LocateOff },
+  servicesOff: { tone: 'neutral', icon: LocateOff },
+  unavailable: { tone: 'warning', icon: LocateOff },
+  coarse: { tone: 'warning', icon: LocateFixed },
+  lastKnown: { tone: 'warning', icon: LocateFixed },
+} as const;
+
+/** Android has a page for the device's location switch; iOS opens only the app's own settings. */
+function openSettings(status: 'denied' | 'servicesOff'): void {
+  if (status === 'servicesOff' && Platform.OS === 'android') {
+    void Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+  } else {
+    void Linking.openSettings();
+  }
+}
+
+interface LocationNoticeProps {
+  status: LocationStatus;
+  onLocate: () => void;
+}
+
+export function LocationNotice({ status, onLocate }: LocationNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (status === 'idle' || status === 'locating') return null;
+
+  function getAction(): { label: string; onPress: () => void } | undefined {
+    if (status === 'undetermined') return { label: t('scan.location.allow'), onPress: onLocate };
+    if (status === 'unavailable') return { label: t('common.retry'), onPress: onLocate };
+    if (status !== 'denied' && status !== 'servicesOff') return undefined;
+    return { label: t('scan.location.openSettings'), onPress: () => openSettings(status) };
+  }
+
+  return (
+    <Notice
+      {...APPEARANCES[status]}
+      title={t(`scan.location.${status}.title`)}
+      message={t(`scan.location.${status}.message`)}
+      action={getAction()}
+    />
+  );
+}
