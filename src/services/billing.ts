@@ -6,8 +6,12 @@ export interface Entitlement {
 
 export const NO_ENTITLEMENT: Entitlement = { active: false, productId: '', expiresAt: null };
 
+export function hasPassed(timestamp: string): boolean {
+  return Date.parse(timestamp) <= Date.now();
+}
+
 export function isEntitlementActive({ active, expiresAt }: Entitlement): boolean {
-  return active && (expiresAt === null || Date.now() < Date.parse(expiresAt));
+  return active && (expiresAt === null || !hasPassed(expiresAt));
 }
 
 export interface Plan {

@@ -17,7 +17,6 @@ export const compare = {
   },
   best: { score: 'Highest', population: 'Most', competitors: 'Fewest' },
   ideaScore: 'No. {{rank}} · {{score}}',
-  density: '{{density}} per km²',
   tooFewCustomers: 'Too few customers',
   noScore: '–',
   thinlyMapped: 'Many are not mapped',
@@ -26,8 +25,6 @@ export const compare = {
   unavailable: {
     title: 'These places cannot be compared',
     selection: 'Pick two or three of your saved places first.',
-    unreadable: '{{labels}} could not be read from your phone. Your other places are safe.',
-    missing: 'One of them is no longer on your phone.',
-    action: 'Go to saved places',
+    unreadable: '“{{label}}” could not be read from your phone. Your other places are safe.',
   },
 } as const;

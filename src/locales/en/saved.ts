@@ -12,7 +12,8 @@ export const saved = {
   },
   bestIdea: 'Best idea',
   noDemand: 'Too few customers here to rank ideas',
-  sample: 'Sample data',
+  radiusAndDate: '{{radius}} · {{date}}',
+  goToSaved: 'Go to saved places',
   open: 'Open {{label}}',
   editPlace: 'Edit {{label}}',
   savePlace: 'Save {{label}}',
@@ -26,15 +27,12 @@ export const saved = {
   selection: {
     start: 'Select to compare',
     hint: 'Pick two or three places',
-    compare_one: 'Pick one more to compare',
-    compare_other: 'Compare {{count}} places',
-    none: 'Compare',
+    compare: 'Compare {{count}} places',
   },
   limit: {
     title: 'Your saved list is full',
     reached:
       'You have {{limit}} saved places, the most that Mauka keeps. Delete one to save another.',
-    openSaved: 'Go to saved places',
   },
   unreadable: {
     title: 'One place could not be read',

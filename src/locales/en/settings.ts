@@ -9,13 +9,13 @@ export const settings = {
     lapsed: {
       title: 'Premium has ended',
       detail: 'Everything that you saved is still here.',
-      detailWithDate: 'It ended on {{date}}. Everything that you saved is still here.',
+      titleWithDate: 'Premium ended on {{date}}',
       renew: 'Renew Premium',
     },
   },
   preferences: 'Preferences',
   units: { label: 'Distances and sizes', metres: 'Metres', feet: 'Feet' },
-  theme: { label: 'Theme', system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  theme: { label: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
   estimates: 'About the estimates',
   sources: {
     heading: 'Data sources',
@@ -43,7 +43,7 @@ export const settings = {
       'This deletes your saved places, recent scans, notes, money plans, checklists and settings from this phone. It cannot be undone.',
     subscriptionNote:
       'Your subscription is not cancelled. Tap Restore on the Premium page to get it back.',
-    confirm: 'Delete everything',
+    confirm: 'Delete all',
     cleared: 'All data cleared',
     clearFailed: 'Your data could not be cleared. Try again.',
   },

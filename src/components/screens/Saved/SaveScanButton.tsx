@@ -25,7 +25,7 @@ function SavedLimitDialog({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Dialog isOpen title={t('saved.limit.title')} onClose={onClose}>
       <Text>{t('saved.limit.reached', { limit: MAX_SAVED_LOCATIONS })}</Text>
-      <Button label={t('saved.limit.openSaved')} onPress={openSaved} />
+      <Button label={t('saved.goToSaved')} onPress={openSaved} />
       <Button
         isCompact
         variant="text"

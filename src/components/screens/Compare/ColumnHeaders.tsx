@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { getEntryLabel } from '@/domain/saved/entries';
+import type { ScanEntry } from '@/domain/saved/types';
+import { useFormatDistance } from '@/hooks/useFormatDistance';
+
+import { openStoredScan } from '../Saved/savedActions';
+import { ScanThumbnail } from '../Saved/ScanThumbnail';
+
+/** The locations' names, aligned with the cells of `CompareRow`. Each opens its report. */
+export function ColumnHeaders({ entries }: { entries: ScanEntry[] }): ReactElement {
+  const { t } = useTranslation();
+  const formatDistance = useFormatDistance();
+  return (
+    <View className="bg-page">
+      <View className="flex-row gap-1 px-[7px]">
+        {entries.map((entry) => {
+          const { scanId, heatGrid, radiusM } = entry.summary;
+          const label = getEntryLabel(entry);
+          return (
+            <Pressable
+              key={scanId}
+              role="button"
+              aria-label={t('saved.open', { label })}
+              onPress={() => openStoredScan(scanId)}
+              className="flex-1 items-start p-2 active:opacity-70"
+            >
+              <ScanThumbnail heatGrid={heatGrid} size={56} />
+              <Text
+                variant="strong"
+                className="mt-1.5 font-bold leading-[18px]"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.15}
+              >
+                {label}
+              </Text>
+              <Text variant="caption" maxFontSizeMultiplier={1.15}>
+                {t('compare.within', { distance: formatDistance(radiusM) })}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

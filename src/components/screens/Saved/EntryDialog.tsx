@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { getEntryLabel } from '@/domain/saved/entries';
+import type { ScanEntry } from '@/domain/saved/types';
+import { saveLocation } from '@/stores/savedLocations';
+
+import { LocationDialog } from './LocationDialog';
+import { deleteWithUndo } from './savedActions';
+
+/** Saves, renames or deletes an entry of the list. */
+export function EntryDialog({
+  entry,
+  onClose,
+}: {
+  entry: ScanEntry;
+  onClose: () => void;
+}): ReactElement {
+  const { summary, savedLocation } = entry;
+  return (
+    <LocationDialog
+      initialDetails={{ label: getEntryLabel(entry), note: savedLocation?.note ?? '' }}
+      isSaved={savedLocation !== null}
+      onSave={(details) => saveLocation(summary.scanId, details)}
+      onDelete={() => {
+        onClose();
+        void deleteWithUndo(summary.scanId);
+      }}
+      onClose={onClose}
+    />
+  );
+}
