@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -20,9 +21,12 @@ const A4_SIZE = { width: 595, height: 842 };
 const TEXT_ZOOM_PERCENT = 100;
 
 export const devicePdfExporter: PdfExporter = {
-  async sharePdf({ html, title }) {
+  async sharePdf({ html, title, fileName }) {
     const { uri } = await printToFileAsync({ html, ...A4_SIZE, textZoom: TEXT_ZOOM_PERCENT });
-    await shareAsync(uri, {
+    // expo-print names the file with a UUID, which is what its recipient would see.
+    const namedFile = new File(Paths.cache, fileName);
+    await new File(uri).move(namedFile, { overwrite: true });
+    await shareAsync(namedFile.uri, {
       mimeType: 'application/pdf',
       UTI: 'com.adobe.pdf',
       dialogTitle: title,

@@ -28,7 +28,7 @@ const UNIT_EXPONENTS: readonly [RegExp, number][] = [
   [/^(cr|crores?|करोड\u093c?)$/, 7],
 ];
 
-const CURRENCY = '(?:₹|rupees?|rs|re|inr|रुपये|रुपए|रु|रू)\\.?';
+const CURRENCY = '(?:₹|rupees?|rs|inr|रुपये|रुपए|रु|रू)\\.?';
 const CURRENCY_PREFIX = new RegExp(`^(-?) ?${CURRENCY} ?`);
 const CURRENCY_SUFFIX = new RegExp(` ?(?:${CURRENCY})? ?(?:/[-=]?)?(?: ?only)?$`);
 const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;

@@ -61,3 +61,10 @@ export interface Projection {
   /** `middle.paybackMonth` when it is within the first year. */
   breakEvenMonth: number | null;
 }
+
+/** A projection with everything that it was computed from. */
+export interface MoneyPlan {
+  site: SiteEstimates;
+  inputs: MoneyInputs;
+  projection: Projection;
+}

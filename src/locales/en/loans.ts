@@ -1,1 +1,42 @@
-export const loans = {} as const;
+import { states } from './states';
+
+export const loans = {
+  heading: 'Loan schemes',
+  intro: 'Matched to {{amount}}, the top of your setup range.',
+  state: 'Which state do you live in?',
+  stateHint: 'The state you live in',
+  noStateSchemes: 'No state scheme on our list fits',
+  states,
+  changeState: 'Change',
+  band: 'For {{min}} to {{max}}',
+  bandFromZero: 'For up to {{max}}',
+  fits: { possible: 'Worth asking', restricted: 'If you qualify', unlikely: 'Unlikely' },
+  statuses: { open: 'Open', unconfirmed: 'Not confirmed open', ended: 'Ended' },
+  statusAsOf: '{{status}}, as of {{date}}',
+  caveats: {
+    ended: 'This scheme has ended.',
+    excluded_trade: 'It does not cover this trade.',
+    no_plain_retail: 'It does not usually cover a shop that only resells goods.',
+    manufacturing_only: 'It is only for units that make or process goods.',
+    street_vendors_only: 'It is only for street vendors.',
+    needs_earlier_loan: 'It needs an earlier loan repaid, so it is not for a first business.',
+    rural_only: 'It is only for rural areas.',
+    women_only: 'It is only for women.',
+    listed_communities_only: 'It is only for the groups that the scheme lists.',
+    listed_projects_only: 'It is only for the trades that the scheme lists.',
+  },
+  eligibility: 'Who can apply',
+  officialSite: 'Official site: {{site}}',
+  siteFailed: 'Could not open {{site}}.',
+  confirm: 'A match is not an approval. Terms change, so confirm with the lender.',
+  stored: 'Showing the list saved on this phone, as of {{date}}.',
+  noMatch: {
+    title: 'No scheme covers this amount',
+    message: 'Ask your bank about an ordinary business loan.',
+  },
+  unavailable: {
+    title: 'Loan schemes are not downloaded yet',
+    offline: 'Connect to the internet once, and they will stay on this phone.',
+    failed: 'We could not reach the server.',
+  },
+} as const;

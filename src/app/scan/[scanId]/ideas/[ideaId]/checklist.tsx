@@ -1,0 +1,1 @@
+export { ChecklistScreen as default } from '@/components/screens/Checklist/ChecklistScreen';

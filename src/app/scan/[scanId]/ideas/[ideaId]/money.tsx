@@ -1,0 +1,1 @@
+export { MoneyPlanScreen as default } from '@/components/screens/MoneyPlan/MoneyPlanScreen';

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { splitAddress } from '@/domain/scan/address';
+import { usePersistedState } from '@/hooks/usePersistedState';
+import { getMoneyStore } from '@/stores/moneyStore';
+
+import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
+import { PlanEditor } from './PlanEditor';
+
+function MoneyPlan({ scan, idea }: IdeaScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const stored = usePersistedState(getMoneyStore(scan.id));
+  return (
+    <Screen>
+      <Header
+        title={t('money.title')}
+        subtitle={`${t(`ideaNames.${idea.id}`)} · ${splitAddress(scan.address).area}`}
+      />
+      {stored ? (
+        <PlanEditor scan={scan} idea={idea} stored={stored} />
+      ) : (
+        <View className="px-4">
+          <Skeleton />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+export function MoneyPlanScreen(): ReactElement {
+  return <IdeaLoader>{(props) => <MoneyPlan {...props} />}</IdeaLoader>;
+}

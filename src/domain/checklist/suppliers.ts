@@ -1,0 +1,12 @@
+import sortBy from 'lodash/sortBy';
+
+import { createProjection } from '@/domain/geo/distance';
+import type { Category, Poi, ScanResult } from '@/domain/scan/types';
+
+/** Returns the suppliers of `category` in the scan and its buffer, nearest first. */
+export function findSuppliers(scan: ScanResult, category: Category): Poi[] {
+  const suppliers = [...scan.pois, ...scan.bufferPois].filter(({ supplies }) =>
+    supplies.includes(category),
+  );
+  return sortBy(suppliers, createProjection(scan).getDistanceM);
+}
