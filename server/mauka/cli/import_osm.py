@@ -8,8 +8,8 @@ from sqlmodel import Session
 
 from mauka.cli.database import create_cli_engine
 from mauka.errors import CommandError
-from mauka.importer.download import create_progress
-from mauka.importer.osm.regions import get_source_fingerprint, has_real_import, is_imported
+from mauka.importer.download import create_progress, get_source_fingerprint
+from mauka.importer.osm.regions import has_real_import, is_imported
 
 
 def import_osm(

@@ -33,6 +33,15 @@ def get_file_name(source: str) -> str:
     return PurePosixPath(urlsplit(source).path).name if is_url(source) else Path(source).name
 
 
+def get_source_fingerprint(source: str) -> str:
+    """Return a URL itself, or a file's name, size and modification time."""
+    path = Path(source).expanduser()
+    if is_url(source) or not path.is_file():
+        return source
+    status = path.stat()
+    return f"{path.name} {status.st_size} {status.st_mtime_ns}"
+
+
 @contextmanager
 def open_source(source: str, progress: Progress) -> Iterator[Path]:
     """Yield a local path for `source`. A downloaded file is deleted on exit."""

@@ -1,12 +1,11 @@
-"""Identifies an import's region and source, without reading the source."""
+"""What is known about imports without reading a source."""
 
 import re
-from pathlib import Path
 
 from sqlalchemy import Engine
 from sqlmodel import Session, col, select
 
-from mauka.importer.download import get_file_name, is_url
+from mauka.importer.download import get_file_name
 from mauka.tables.map_data import MapImport
 
 # A version (Geofabrik's -latest and -260131, a date, a browser's " (1)") and the file extension.
@@ -18,15 +17,6 @@ FILE_NAME_SUFFIX_PATTERN = re.compile(
 def get_region_name(source: str) -> str:
     """Return the region that a file name gives: `india-latest.osm.pbf` holds `india`."""
     return FILE_NAME_SUFFIX_PATTERN.sub("", get_file_name(source).lower(), count=1)
-
-
-def get_source_fingerprint(source: str) -> str:
-    """Return a URL itself, or a file's name, size and modification time."""
-    path = Path(source).expanduser()
-    if is_url(source) or not path.is_file():
-        return source
-    status = path.stat()
-    return f"{path.name} {status.st_size} {status.st_mtime_ns}"
 
 
 def is_imported(engine: Engine, source_fingerprint: str) -> bool:
