@@ -1,5 +1,5 @@
 import { createProjection, type Projection } from '@/domain/geo/distance';
-import type { Poi, PoiType, ScanResult } from '@/domain/scan/types';
+import type { Competitor, Poi, PoiType, ScanResult } from '@/domain/scan/types';
 
 import type { CustomerGroup, GroupValues } from './catalogue';
 import { CATCHMENT_RADIUS_M, getPoiDistanceM, GROUP_BY_POI_KIND } from './people';
@@ -25,27 +25,33 @@ const CLASS_BY_POI_TYPE: Record<PoiType, PlaceClass | null> = {
   supplier: null,
 };
 
+const NEIGHBOUR_DECAY_EXPONENT = 4;
+/** Makes the neighbour weight average 1 over the catchment. */
+const NEIGHBOUR_WEIGHT_SCALE = 15;
+/** A place with more people than this counts for more as a neighbour. */
+const SMALL_PLACE_HEADCOUNT = 150;
+
 export interface Tally {
   count: number;
-  /** The sum of the members' proximity weights. */
+  /** The sum of the members' neighbour weights. */
   weight: number;
 }
 
-export interface PlaceTally extends Tally {
+export interface PlaceTally {
   group: CustomerGroup;
-  /** The sum of the members' headcounts, each times its proximity weight. */
+  count: number;
   weightedPeople: number;
 }
 
 /** What lies within `CATCHMENT_RADIUS_M` of a pin. It is the same at every scan radius. */
 export interface Catchment {
   people: GroupValues;
-  /** As `people`, with each source place's headcount times its proximity weight. */
+  /** As `people`, with the headcounts of nearer places counting for more. */
   weightedPeople: GroupValues;
   /** Nearest first. */
   poiIds: Record<CustomerGroup, string[]>;
   places: Map<PlaceClass, PlaceTally>;
-  shops: Map<NeighbourKind, Tally>;
+  neighbours: Map<NeighbourKind, Tally>;
   allShops: Tally;
 }
 
@@ -53,8 +59,46 @@ export interface Catchment {
  * Falls to 0 at the catchment's edge, so that a small move of the pin changes demand smoothly.
  * It averages 1 over the catchment, so weighted and plain totals have the same scale.
  */
-function getProximityWeight(distanceM: number): number {
+function getPeopleWeight(distanceM: number): number {
   return 2 * (1 - (distanceM / CATCHMENT_RADIUS_M) ** 2);
+}
+
+/** Halves by 80 m: the same street says more about a site than the next block does. */
+function getNeighbourWeight(distanceM: number): number {
+  return NEIGHBOUR_WEIGHT_SCALE * (1 - distanceM / CATCHMENT_RADIUS_M) ** NEIGHBOUR_DECAY_EXPONENT;
+}
+
+function addNeighbour({ neighbours }: Catchment, kind: NeighbourKind, weight: number): void {
+  const tally = neighbours.get(kind) ?? { count: 0, weight: 0 };
+  tally.count += 1;
+  tally.weight += weight;
+  neighbours.set(kind, tally);
+}
+
+function addPoi(catchment: Catchment, poi: Poi, distanceM: number): void {
+  const group = GROUP_BY_POI_KIND[poi.kind];
+  const placeClass = CLASS_BY_POI_TYPE[poi.type];
+  if (group === null || placeClass === null) return;
+
+  const weightedPeople = poi.headcount * getPeopleWeight(distanceM);
+  catchment.poiIds[group].push(poi.id);
+  catchment.people[group] += poi.headcount;
+  catchment.weightedPeople[group] += weightedPeople;
+
+  const tally = catchment.places.get(placeClass) ?? { group, count: 0, weightedPeople: 0 };
+  tally.count += 1;
+  tally.weightedPeople += weightedPeople;
+  catchment.places.set(placeClass, tally);
+
+  const sizeFactor = Math.sqrt(Math.max(1, poi.headcount / SMALL_PLACE_HEADCOUNT));
+  addNeighbour(catchment, placeClass, sizeFactor * getNeighbourWeight(distanceM));
+}
+
+function addShop(catchment: Catchment, shop: Competitor, distanceM: number): void {
+  const weight = getNeighbourWeight(distanceM);
+  addNeighbour(catchment, shop.category, weight);
+  catchment.allShops.count += 1;
+  catchment.allShops.weight += weight;
 }
 
 function findNearbyPois(
@@ -70,60 +114,24 @@ function findNearbyPois(
   return nearby.sort((a, b) => a.distanceM - b.distanceM || (a.poi.id < b.poi.id ? -1 : 1));
 }
 
-function tallyPeople(
-  scan: ScanResult,
-  projection: Projection,
-): Omit<Catchment, 'shops' | 'allShops'> {
-  const families = Math.round(createResidentCounter(scan)({ x: 0, y: 0 }, CATCHMENT_RADIUS_M));
-  const people: GroupValues = { students: 0, officeWorkers: 0, families, commuters: 0 };
-  const weightedPeople = { ...people };
-  const poiIds: Catchment['poiIds'] = {
-    students: [],
-    officeWorkers: [],
-    families: [],
-    commuters: [],
-  };
-  const places = new Map<PlaceClass, PlaceTally>();
-
-  for (const { poi, distanceM } of findNearbyPois(scan, projection)) {
-    const group = GROUP_BY_POI_KIND[poi.kind];
-    const placeClass = CLASS_BY_POI_TYPE[poi.type];
-    if (group === null || placeClass === null) continue;
-    const weight = getProximityWeight(distanceM);
-    poiIds[group].push(poi.id);
-    people[group] += poi.headcount;
-    weightedPeople[group] += poi.headcount * weight;
-
-    const tally = places.get(placeClass) ?? { group, count: 0, weight: 0, weightedPeople: 0 };
-    tally.count += 1;
-    tally.weight += weight;
-    tally.weightedPeople += poi.headcount * weight;
-    places.set(placeClass, tally);
-  }
-  return { people, weightedPeople, poiIds, places };
-}
-
-function tallyShops(
-  scan: ScanResult,
-  projection: Projection,
-): Pick<Catchment, 'shops' | 'allShops'> {
-  const shops = new Map<NeighbourKind, Tally>();
-  const allShops: Tally = { count: 0, weight: 0 };
-  for (const shop of scan.competitors.concat(scan.bufferCompetitors)) {
-    const distanceM = projection.getDistanceM(shop);
-    if (distanceM > CATCHMENT_RADIUS_M) continue;
-    const weight = getProximityWeight(distanceM);
-    const tally = shops.get(shop.category) ?? { count: 0, weight: 0 };
-    tally.count += 1;
-    tally.weight += weight;
-    shops.set(shop.category, tally);
-    allShops.count += 1;
-    allShops.weight += weight;
-  }
-  return { shops, allShops };
-}
-
 export function measureCatchment(scan: ScanResult): Catchment {
   const projection = createProjection(scan);
-  return { ...tallyPeople(scan, projection), ...tallyShops(scan, projection) };
+  const families = Math.round(createResidentCounter(scan)({ x: 0, y: 0 }, CATCHMENT_RADIUS_M));
+  const people: GroupValues = { students: 0, officeWorkers: 0, families, commuters: 0 };
+  const catchment: Catchment = {
+    people,
+    weightedPeople: { ...people },
+    poiIds: { students: [], officeWorkers: [], families: [], commuters: [] },
+    places: new Map(),
+    neighbours: new Map(),
+    allShops: { count: 0, weight: 0 },
+  };
+  for (const { poi, distanceM } of findNearbyPois(scan, projection)) {
+    addPoi(catchment, poi, distanceM);
+  }
+  for (const shop of scan.competitors.concat(scan.bufferCompetitors)) {
+    const distanceM = projection.getDistanceM(shop);
+    if (distanceM <= CATCHMENT_RADIUS_M) addShop(catchment, shop, distanceM);
+  }
+  return catchment;
 }

@@ -1,11 +1,22 @@
+import clamp from 'lodash/clamp';
+
+import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
 import type { Category } from '@/domain/scan/types';
 
-import type { Catchment, Tally } from './catchment';
+import type { Catchment } from './catchment';
 import { FITTED } from './parameters';
-import type { NeighbourCount, NeighbourKind } from './types';
+import { type NeighbourCount, type NeighbourKind, PLACE_CLASSES } from './types';
 
+export const CATEGORIES = Object.keys(SECTOR_BY_CATEGORY) as Category[];
+
+export const NEIGHBOUR_KINDS: readonly NeighbourKind[] = [...CATEGORIES, ...PLACE_CLASSES];
+
+/** Added to the mapped and the usual weight, so that an unmapped street gives a signal of 0. */
 const PRIOR_WEIGHT = 2;
-const MIN_LISTED_CONTRIBUTION = 0.03;
+const MIN_NEIGHBOUR_FACTOR = 0.25;
+const MAX_NEIGHBOUR_FACTOR = 4;
+/** A kind is listed when it raises the factor by about this share. */
+const MIN_LISTED_CONTRIBUTION = 0.05;
 
 export interface NeighbourEffect {
   factor: number;
@@ -13,26 +24,37 @@ export interface NeighbourEffect {
   neighbours: NeighbourCount[];
 }
 
+/**
+ * Returns the logarithm of the weight of `kind` near the pin over its usual weight among this many
+ * shops. The shops of `category` are left out, so rivals never change the category's demand.
+ */
+export function getNeighbourSignal(
+  { neighbours, allShops }: Catchment,
+  category: Category,
+  kind: NeighbourKind,
+  usualShare: number,
+): number {
+  const otherShopsWeight = allShops.weight - (neighbours.get(category)?.weight ?? 0);
+  const weight = neighbours.get(kind)?.weight ?? 0;
+  return Math.log((weight + PRIOR_WEIGHT) / (otherShopsWeight * usualShare + PRIOR_WEIGHT));
+}
+
 export function getNeighbourEffect(category: Category, catchment: Catchment): NeighbourEffect {
-  const tallies = new Map<NeighbourKind, Tally>([...catchment.shops, ...catchment.places]);
-  const total = catchment.allShops.weight - (catchment.shops.get(category)?.weight ?? 0);
-  let sum = 0;
+  const exponents = FITTED.neighbourExponents[category] ?? {};
   const listed: (NeighbourCount & { contribution: number })[] = [];
-  for (const [key, exponent] of Object.entries(FITTED.neighbourWeights[category] ?? {})) {
-    const kind = key as NeighbourKind;
-    const tally = tallies.get(kind);
-    const signal = Math.log(
-      ((tally?.weight ?? 0) + PRIOR_WEIGHT) /
-        (total * (FITTED.usualShares[kind] ?? 0) + PRIOR_WEIGHT),
-    );
-    const contribution = exponent * signal;
-    sum += contribution;
-    if (tally && exponent > 0 && contribution >= MIN_LISTED_CONTRIBUTION) {
-      listed.push({ kind, count: tally.count, contribution });
+  let logFactor = 0;
+  for (const kind of NEIGHBOUR_KINDS) {
+    const exponent = exponents[kind];
+    if (exponent === undefined) continue;
+    const usualShare = FITTED.usualShares[kind] ?? 0;
+    const contribution = exponent * getNeighbourSignal(catchment, category, kind, usualShare);
+    logFactor += contribution;
+    if (contribution >= MIN_LISTED_CONTRIBUTION) {
+      listed.push({ kind, count: catchment.neighbours.get(kind)?.count ?? 0, contribution });
     }
   }
   return {
-    factor: Math.exp(sum),
+    factor: clamp(Math.exp(logFactor), MIN_NEIGHBOUR_FACTOR, MAX_NEIGHBOUR_FACTOR),
     neighbours: listed
       .sort((a, b) => b.contribution - a.contribution)
       .map(({ kind, count }) => ({ kind, count })),

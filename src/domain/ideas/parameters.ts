@@ -11,10 +11,10 @@ export interface FittedParameters {
   typicalPeople: GroupValues;
   /** The share of closed shops among those that are surveyed or closed. */
   usualClosedShare: number;
-  /** The mapped count of each kind per mapped shop. */
+  /** A category's share of mapped shops, or a place class's neighbour weight over that of shops. */
   usualShares: NeighbourValues;
   /** For each category, the exponent of each neighbour signal in its neighbour factor. */
-  neighbourWeights: Partial<Record<Category, NeighbourValues>>;
+  neighbourExponents: Partial<Record<Category, NeighbourValues>>;
 }
 
 /** Written by `dev/evaluate/fit.ts`. */

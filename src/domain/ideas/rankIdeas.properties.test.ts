@@ -1,16 +1,6 @@
 import fc from 'fast-check';
 
-import { getDistanceM } from '@/domain/geo/distance';
-import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
-import { poiTypes } from '@/locales/en/categories';
-import {
-  buildCompetitor,
-  buildPoi,
-  buildPopulation,
-  buildScan,
-  getPosition,
-  PIN,
-} from '@/testing/scanBuilders';
+import { area, competitor, scanArea } from '@/testing/scanArbitraries';
 
 import { BUDGET_BANDS } from './budget';
 import { CATALOGUE, getMaxWalkIns } from './catalogue';
@@ -19,53 +9,9 @@ import { FACTOR_WEIGHTS, FACTORS } from './score';
 
 fc.configureGlobal({ seed: 20270111, numRuns: 100 });
 
-const BUFFER_M = 600;
 const CONFIDENCE_ORDER = ['low', 'medium', 'high'];
 
-// Most places fall within the catchment, and some beyond the smallest scan radius.
-const coordinate = fc.oneof(
-  fc.integer({ min: -400, max: 400 }),
-  fc.integer({ min: -1500, max: 1500 }),
-);
-const position = fc.tuple(coordinate, coordinate).map(([x, y]) => getPosition(x, y));
-const competitor = fc
-  .record({
-    position,
-    category: fc.constantFrom(...Object.keys(SECTOR_BY_CATEGORY)),
-    rating: fc.option(fc.double({ min: 0, max: 5, noNaN: true }), { freq: 2 }),
-    isBranded: fc.boolean(),
-    isSurveyed: fc.boolean(),
-  })
-  .map(({ position, ...fields }) => buildCompetitor({ ...position, ...fields }));
-const poi = fc
-  .record({
-    position,
-    type: fc.constantFrom(...Object.keys(poiTypes)),
-    extentM: fc.constantFrom(0, 0, 80, 600),
-  })
-  .map(({ position, ...fields }) => buildPoi({ ...position, ...fields }));
-const area = fc.record({
-  shops: fc.array(competitor, { maxLength: 80, size: 'max' }),
-  places: fc.array(poi, { maxLength: 60, size: 'max' }),
-  density: fc.oneof(fc.constant(0), fc.integer({ min: 1, max: 150_000 })),
-  costIndex: fc.double({ min: 0.7, max: 1.6, noNaN: true }),
-  spendingIndex: fc.double({ min: 0.35, max: 1.8, noNaN: true }),
-});
 const options = fc.record({ budgetBand: fc.constantFrom(null, ...BUDGET_BANDS) });
-
-function scanArea({ shops, places, density, ...indices }, radiusM = 3000) {
-  const isInside = (point) => getDistanceM(PIN, point) <= radiusM;
-  const isInBuffer = (point) => !isInside(point) && getDistanceM(PIN, point) <= radiusM + BUFFER_M;
-  return buildScan({
-    radiusM,
-    ...indices,
-    ...buildPopulation(density, radiusM),
-    competitors: shops.filter(isInside),
-    bufferCompetitors: shops.filter(isInBuffer),
-    pois: places.filter(isInside),
-    bufferPois: places.filter(isInBuffer),
-  });
-}
 
 function rankById(scan) {
   return rankIdeas(scan).sort((a, b) => a.id.localeCompare(b.id));

@@ -10,18 +10,21 @@ export type Basis = 'local' | 'typical';
 
 export type Factor = 'demand' | 'gap' | 'weakness' | 'budgetFit';
 
+export const PLACE_CLASSES = [
+  'college',
+  'school',
+  'office',
+  'hospital',
+  'clinic',
+  'apartment',
+  'station',
+  'busStop',
+  'market',
+  'mall',
+] as const;
+
 /** A type of point of interest that draws or signals custom. */
-export type PlaceClass =
-  | 'college'
-  | 'school'
-  | 'office'
-  | 'hospital'
-  | 'clinic'
-  | 'apartment'
-  | 'station'
-  | 'busStop'
-  | 'market'
-  | 'mall';
+export type PlaceClass = (typeof PLACE_CLASSES)[number];
 
 export type NeighbourKind = Category | PlaceClass;
 

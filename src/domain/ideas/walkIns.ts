@@ -29,7 +29,7 @@ function getWorking(trade: Trade, catchment: Catchment, demand: DemandWorking): 
   const crowdRatio = getCustomerRatio(trade, catchment.people);
   const nearbyGap = measureGap(
     trade.category,
-    catchment.shops.get(trade.category)?.count ?? 0,
+    catchment.neighbours.get(trade.category)?.count ?? 0,
     catchment.allShops.count,
   );
   const densityFactor = clamp(
