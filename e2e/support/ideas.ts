@@ -20,7 +20,8 @@ export async function openIdea(page: Page, name?: string) {
   // The list is virtualised, so a card exists only once the scroll position is near it.
   await expect(async () => {
     if ((await card.count()) === 0) await getIdeaCards(page).last().scrollIntoViewIfNeeded();
-    await card.click({ timeout: 500 });
+    expect(await card.count()).toBe(1);
   }).toPass({ intervals: [100] });
+  await card.click();
   await expect(page.getByRole('button', { name: 'Plan money' })).toBeVisible();
 }

@@ -27,3 +27,7 @@ export type PlaceFilter = CustomerGroup | 'competitors';
 export function getIdeaPlacesPath(scanId: string, ideaId: string, filter: PlaceFilter): string {
   return `${getIdeaPath(scanId, ideaId, 'places')}?filter=${filter}`;
 }
+
+export function getBrandPath(scanId: string, brandId: string): string {
+  return `/franchise/${scanId}/${brandId}`;
+}

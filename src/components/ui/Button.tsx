@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
-import { twMerge } from 'tailwind-merge';
 
 import { useColors } from '@/hooks/useTheme';
+import { mergeClasses } from '@/utils/mergeClasses';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -47,7 +47,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isInactive}
       onPress={onPress}
-      className={twMerge(
+      className={mergeClasses(
         'flex-row items-center justify-center gap-2 rounded-xl border px-3 py-2 active:opacity-80',
         isCompact ? 'min-h-11' : 'min-h-[52px]',
         container,
@@ -58,7 +58,7 @@ export function Button({
       {icon && !isBusy && <Icon icon={icon} size={isCompact ? 16 : 18} color={color} />}
       <Text
         variant="strong"
-        className={twMerge('shrink text-center', !isCompact && 'text-[16px] leading-[22px]')}
+        className={mergeClasses('shrink text-center', !isCompact && 'text-[16px] leading-[22px]')}
         style={{ color: colors[color] }}
         maxFontSizeMultiplier={1.15}
       >

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { twMerge } from 'tailwind-merge';
+
+import { mergeClasses } from '@/utils/mergeClasses';
 
 const VARIANTS = {
   hero: 'font-extrabold text-[42px] leading-[48px] tracking-[-1px] text-ink',
@@ -27,7 +28,7 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', className, ...props }: TextProps): ReactElement {
   return (
     <NativeText
-      className={twMerge(VARIANTS[variant], className)}
+      className={mergeClasses(VARIANTS[variant], className)}
       maxFontSizeMultiplier={
         DISPLAY_VARIANTS.includes(variant) ? DISPLAY_MAX_FONT_SCALE : undefined
       }

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { twJoin, twMerge } from 'tailwind-merge';
+import { twJoin } from 'tailwind-merge';
 
 import { useColors } from '@/hooks/useTheme';
+import { mergeClasses } from '@/utils/mergeClasses';
 
 import { Text } from './Text';
 
@@ -27,7 +28,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const validBorder = isFocused ? 'border-ink' : 'border-line';
   return (
-    <View className={twMerge('gap-1.5', className)}>
+    <View className={mergeClasses('gap-1.5', className)}>
       <Text variant="label">{label}</Text>
       <View
         className={twJoin(

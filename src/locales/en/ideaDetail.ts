@@ -25,7 +25,7 @@ export const ideaDetail = {
       sourcePlaces_other: 'Rests on {{count, grouped}} mapped places within {{distance}}.',
       low: 'Fewer than {{medium}} is too little to go on, so treat this as a rough guess.',
       medium: 'High confidence needs {{high}}.',
-      high: 'That is a well-mapped crowd, but still a model.',
+      high: 'That is plenty to go on, though it is still an estimate.',
       fewBusinesses:
         'Fewer than {{minimum}} businesses are mapped here, so the map is missing much of this area. Treat this as a rough guess.',
     },
@@ -81,7 +81,9 @@ export const ideaDetail = {
     label: 'Close each year',
     title: 'Closure rate',
     rate: '{{count}} in 100',
-    closedCount: '{{count, grouped}} marked closed',
+    closedCount_zero: 'No closure mapped',
+    closedCount_one: '{{count}} shut, of any trade',
+    closedCount_other: '{{count, grouped}} shut, of all trades',
     steps: {
       baseline: 'Usual for this trade',
       baselineNote:
@@ -139,7 +141,7 @@ export const ideaDetail = {
   },
   setup: {
     label: 'Setup cost',
-    note: 'Fit-out, equipment, opening stock and any deposit: our planning estimate of {{base}}, × {{costIndex}} for costs in this area.',
+    note: 'Fit-out, equipment, opening stock and any deposit: our planning estimate of {{base}}, ×\u00a0{{costIndex}} for costs in this area.',
   },
   bestSpots: 'Best spots',
   planMoney: 'Plan money',

@@ -12,8 +12,8 @@ import type { GroupEstimate } from '@/domain/ideas/types';
 import { useColors } from '@/hooks/useTheme';
 import { getIdeaPlacesPath } from '@/utils/navigation';
 
-import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
 import { formatWalkIns } from './formatWorking';
+import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
 
 interface GroupRowProps extends IdeaScreenProps {
   estimate: GroupEstimate;
@@ -48,7 +48,7 @@ export function GroupRow({ scan, idea, estimate }: GroupRowProps): ReactElement 
           </Text>
         )}
       </View>
-      <Text variant="strong" className="font-bold">
+      <Text variant="strong" className="min-w-7 text-right font-bold">
         {formatWalkIns(estimate.walkIns)}
       </Text>
       <Icon icon={ChevronRight} size={16} color="muted" />

@@ -19,7 +19,6 @@ import { useHasRealDemand } from '@/hooks/useRankedIdeas';
 import { requirePremium } from '@/stores/premiumGate';
 import { getIdeaPath } from '@/utils/navigation';
 
-import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
 import { ClosureTile } from './ClosureTile';
 import { CompetitorsCard } from './CompetitorsCard';
 import { HoursCard } from './HoursCard';
@@ -27,6 +26,7 @@ import { PreparationCard } from './PreparationCard';
 import { PriceTile } from './PriceTile';
 import { ScoreCard } from './ScoreCard';
 import { WalkInsCard } from './WalkInsCard';
+import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
 
 function Actions({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();

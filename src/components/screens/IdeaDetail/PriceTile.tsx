@@ -7,8 +7,8 @@ import { MIN_SHOPS_FOR_PRICE } from '@/domain/ideas/price';
 import { formatRupees } from '@/utils/format';
 import { formatPercent } from '@/utils/numbers';
 
-import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
 import { ExplainedTile } from './ExplainedTile';
+import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
 
 const MAX_PRICE_LEVEL = 4;
 

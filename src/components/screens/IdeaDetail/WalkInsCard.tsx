@@ -13,10 +13,10 @@ import { MIN_MAPPED_BUSINESSES } from '@/domain/scan/mappingLevel';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { useColors } from '@/hooks/useTheme';
 
-import { ConfidenceBadge } from '../Ideas/ConfidenceBadge';
-import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
 import { GroupRow } from './GroupRow';
 import { getWalkInSteps } from './walkInSteps';
+import { ConfidenceBadge } from '../Ideas/ConfidenceBadge';
+import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
 
 function GroupBar({ estimates }: { estimates: GroupEstimate[] }): ReactElement {
   const colors = useColors();

@@ -5,7 +5,7 @@ import { formatInteger, roundToSignificantDigits } from '@/utils/numbers';
 const WORKING_DIGITS = 3;
 
 export function formatFactor(factor: number): string {
-  return `× ${factor.toFixed(2)}`;
+  return `×\u00a0${factor.toFixed(2)}`;
 }
 
 export function formatPeople(people: number): string {

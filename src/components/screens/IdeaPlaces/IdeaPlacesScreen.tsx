@@ -14,8 +14,8 @@ import { Text } from '@/components/ui/Text';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import type { PlaceFilter } from '@/utils/navigation';
 
-import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
 import { getCompetitorListing, getGroupListing, type ListedPlace } from './placeListing';
+import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
 
 const AT_PIN_DISTANCE_M = 10;
 
@@ -71,7 +71,6 @@ function IdeaPlaces({ scan, idea }: IdeaScreenProps): ReactElement {
           dots: places,
           selectedDotId: selectedId,
           onDotPress: setSelectedId,
-          areaNames: scan.localities,
         }}
         sheetHeader={
           <View className="gap-2 pb-1">
@@ -82,7 +81,7 @@ function IdeaPlaces({ scan, idea }: IdeaScreenProps): ReactElement {
               onChange={setFilter}
             />
             {selectedPlace && (
-              <Card testID="selected-place" className="border-ink py-0.5">
+              <Card className="border-ink py-0.5">
                 <PlaceRow place={selectedPlace} />
               </Card>
             )}

@@ -11,9 +11,9 @@ import type { ScanResult } from '@/domain/scan/types';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { useHasRealDemand, useRankedIdeas } from '@/hooks/useRankedIdeas';
 
-import { ScanLoader } from '../Saved/ScanLoader';
 import { IdeaList } from './IdeaList';
 import { SectorFilter } from './SectorFilter';
+import { ScanLoader } from '../Saved/ScanLoader';
 
 function Ideas({ scan }: { scan: ScanResult }): ReactElement {
   const { t } = useTranslation();
