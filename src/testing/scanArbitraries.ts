@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDistanceM, type LatLng } from '@/domain/geo/distance';
 import { CATEGORIES } from '@/domain/ideas/neighbours';
