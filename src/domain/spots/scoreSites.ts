@@ -7,14 +7,20 @@ import type { ScanResult } from '@/domain/scan/types';
 
 import type { Site } from './sites';
 
-export const SPOT_FACTOR_WEIGHTS = { activity: 0.4, competitorDistance: 0.2, customers: 0.4 };
+export const SPOT_FACTORS = ['activity', 'competitorDistance', 'customers'] as const;
+
+export type SpotFactor = (typeof SPOT_FACTORS)[number];
+
+export const SPOT_FACTOR_WEIGHTS: Record<SpotFactor, number> = {
+  activity: 0.4,
+  competitorDistance: 0.2,
+  customers: 0.4,
+};
 /** A competitor this far away takes no more custom than a farther one. */
 export const FULL_SCORE_COMPETITOR_DISTANCE_M = 500;
 
 /** The activity that scores 100 at the least, so that three village shops are not a market. */
 const MIN_FULL_SCORE_ACTIVITY = 10;
-
-export type SpotFactor = keyof typeof SPOT_FACTOR_WEIGHTS;
 
 export interface ScoredSite {
   site: Site;

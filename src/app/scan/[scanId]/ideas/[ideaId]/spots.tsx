@@ -1,0 +1,1 @@
+export { BestSpotsScreen as default } from '@/components/screens/BestSpots/BestSpotsScreen';

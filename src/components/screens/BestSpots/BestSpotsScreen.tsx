@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MapSheetScrollView } from '@/components/map/MapSheetContent';
+import { MapSheetLayout } from '@/components/map/MapSheetLayout';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { SampleDataBadge } from '@/components/ui/SampleDataNotice';
+import { Screen } from '@/components/ui/Screen';
+import { CATALOGUE } from '@/domain/ideas/catalogue';
+import { splitAddress } from '@/domain/scan/address';
+import { findBestSpots } from '@/domain/spots/findBestSpots';
+
+import { ScanSpotButton } from './ScanSpotButton';
+import { SpotDetails } from './SpotDetails';
+import { SpotPicker } from './SpotPicker';
+import { useSpotSelection } from './useSpotSelection';
+import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
+import { PremiumGate } from '../Paywall/PremiumGate';
+
+function BestSpots({ scan, idea }: IdeaScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const trade = CATALOGUE[idea.id];
+  const spots = useMemo(() => findBestSpots(scan, trade), [scan, trade]);
+  const selection = useSpotSelection(scan, trade.category, spots);
+  const { selectedSpot } = selection;
+  return (
+    <Screen>
+      <Header
+        title={t('spots.title')}
+        subtitle={`${t(`ideaNames.${idea.id}`)} · ${splitAddress(scan.address).area}`}
+        trailing={<SampleDataBadge scan={scan} />}
+      />
+      {selectedSpot ? (
+        <MapSheetLayout
+          map={selection.map}
+          sheetHeader={<SpotPicker selection={selection} />}
+          bottomBar={<ScanSpotButton scan={scan} spot={selectedSpot} />}
+        >
+          <MapSheetScrollView>
+            <SpotDetails scan={scan} spots={spots} spot={selectedSpot} />
+          </MapSheetScrollView>
+        </MapSheetLayout>
+      ) : (
+        <EmptyState
+          icon={MapPinOff}
+          title={t('spots.none.title')}
+          message={t('spots.none.message')}
+          action={{ label: t('common.goToScan'), onPress: () => router.dismissTo('/') }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function BestSpotsScreen(): ReactElement {
+  return (
+    <PremiumGate feature="spots">
+      <IdeaLoader>{(props) => <BestSpots {...props} />}</IdeaLoader>
+    </PremiumGate>
+  );
+}

@@ -1,0 +1,63 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AreaMapProps, MapDot } from '@/components/map/types';
+import { SECTOR_STYLES } from '@/constants/sectorStyles';
+import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
+import type { Category, ScanResult } from '@/domain/scan/types';
+import type { SpotCandidate } from '@/domain/spots/findBestSpots';
+import { WALKING_RADIUS_M } from '@/domain/spots/sites';
+
+export interface SpotSelection {
+  spots: SpotCandidate[];
+  /** Undefined only when there are no spots. */
+  selectedSpot: SpotCandidate | undefined;
+  selectRank: (rank: number) => void;
+  map: AreaMapProps;
+}
+
+function getCompetitorDots(scan: ScanResult, category: Category): MapDot[] {
+  const { color } = SECTOR_STYLES[SECTOR_BY_CATEGORY[category]];
+  return scan.competitors
+    .concat(scan.bufferCompetitors)
+    .filter((shop) => shop.category === category)
+    .map(({ placeId, lat, lng }) => ({ id: placeId, lat, lng, color }));
+}
+
+/** Holds the selected spot, and builds the map that shows `spots` among the shops of `category`. */
+export function useSpotSelection(
+  scan: ScanResult,
+  category: Category | undefined,
+  spots: SpotCandidate[],
+): SpotSelection {
+  const { t } = useTranslation();
+  const [selectedRank, selectRank] = useState(1);
+  const selectedSpot = spots.find(({ rank }) => rank === selectedRank) ?? spots.at(0);
+  const layers = useMemo(
+    () => ({
+      heat: { cells: scan.heatCells, cellSizeM: scan.heatCellSizeM, isDimmed: true },
+      dots: category && getCompetitorDots(scan, category),
+      markers: spots.map(({ lat, lng, rank, score }) => ({
+        lat,
+        lng,
+        rank,
+        label: t('spots.marker', { rank, score }),
+      })),
+    }),
+    [scan, category, spots, t],
+  );
+  return {
+    spots,
+    selectedSpot,
+    selectRank,
+    map: {
+      ...layers,
+      label: t('spots.mapLabel'),
+      focus: scan,
+      radiusCircle: scan,
+      walkingRing: selectedSpot && { ...selectedSpot, radiusM: WALKING_RADIUS_M },
+      selectedMarkerRank: selectedSpot?.rank,
+      onMarkerPress: selectRank,
+    },
+  };
+}

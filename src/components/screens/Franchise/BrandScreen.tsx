@@ -1,0 +1,55 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '@/components/ui/Header';
+import { ScoreRing } from '@/components/ui/ScoreRing';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { splitAddress } from '@/domain/scan/address';
+import type { ScanResult } from '@/domain/scan/types';
+import { useRankedBrands } from '@/hooks/useRankedBrands';
+
+import { BrandViews } from './BrandViews';
+import { PendingState } from './PendingState';
+import { PremiumGate } from '../Paywall/PremiumGate';
+import { NotFoundScreen } from '../Root/NotFoundScreen';
+import { ScanLoader } from '../Saved/ScanLoader';
+
+function Brand({ scan }: { scan: ScanResult }): ReactElement {
+  const { t } = useTranslation();
+  const { brandId } = useLocalSearchParams<{ brandId: string }>();
+  const ranking = useRankedBrands(scan);
+  if (ranking.status !== 'ready') {
+    return (
+      <Screen>
+        <Header />
+        <ScreenScrollView>
+          <PendingState ranking={ranking} />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+
+  const rankedBrand = ranking.brands.find(({ brand }) => brand.id === brandId);
+  if (!rankedBrand) return <NotFoundScreen />;
+  const { rank, brand, estimate } = rankedBrand;
+  const { area } = splitAddress(scan.address);
+  return (
+    <Screen>
+      <Header
+        title={brand.name}
+        subtitle={estimate ? t('ideaDetail.rankIn', { rank, area }) : scan.address}
+        trailing={estimate && <ScoreRing score={estimate.score} size={44} />}
+      />
+      <BrandViews scan={scan} rankedBrand={rankedBrand} sweep={ranking.sweep} />
+    </Screen>
+  );
+}
+
+export function BrandScreen(): ReactElement {
+  return (
+    <PremiumGate feature="franchise">
+      <ScanLoader>{(scan) => <Brand scan={scan} />}</ScanLoader>
+    </PremiumGate>
+  );
+}
