@@ -24,9 +24,11 @@ test('Money Plan: profit, working, loss and invalid fields', async ({ page }) =>
   await takeTallScreenshot(page, 'money-whole', 3300);
 
   await page.getByRole('button', { name: 'Show the working' }).click();
+  await scrollToCentre(page.getByText('Before your own pay'));
   await takeTallScreenshot(page, 'money-working', 3200);
   await page.getByRole('button', { name: 'Hide the working' }).click();
 
+  await getField(page, 'Rent a month').click();
   await getField(page, 'Rent a month').fill('1.5 lakh');
   await scrollToCentre(getField(page, 'Rent a month'));
   await takeScreenshot(page, 'money-editing');
@@ -35,9 +37,11 @@ test('Money Plan: profit, working, loss and invalid fields', async ({ page }) =>
 
   await getField(page, 'Rent a month').fill('15,00');
   await getField(page, 'Days open a month').fill('45');
+  await getField(page, 'Days open a month').blur();
   await scrollToCentre(getField(page, 'Rent a month'));
   await takeScreenshot(page, 'money-invalid');
-  await takeTallScreenshot(page, 'money-invalid-whole', 1300);
+  await scrollToCentre(page.getByText('Before your own pay'));
+  await takeScreenshot(page, 'money-invalid-result');
 });
 
 test('Money Plan: loans, state picker and export', async ({ page, context }) => {
@@ -56,15 +60,15 @@ test('Money Plan: loans, state picker and export', async ({ page, context }) => 
   await takeScreenshot(tab, 'money-pdf');
   await tab.close();
 
-  await page.evaluate(() => (window.open = () => null));
-  await getExportButton(page).click();
-  await expect(page.getByText(/could not be made/)).toBeVisible();
-  await takeScreenshot(page, 'money-export-failed');
-
   await context.setOffline(true);
   await expect(page.getByText(/saved on this phone/)).toBeVisible();
   await scrollToLoans(page);
   await takeScreenshot(page, 'money-loans-stored');
+
+  await page.evaluate(() => (window.open = () => null));
+  await getExportButton(page).click();
+  await expect(page.getByText(/could not be made/)).toBeVisible();
+  await takeScreenshot(page, 'money-export-failed');
 });
 
 test('Money Plan: no matching scheme', async ({ page }) => {

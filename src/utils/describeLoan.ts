@@ -3,7 +3,8 @@ import type { LoanScheme } from '@/domain/loans/tables';
 import { states } from '@/locales/en/states';
 import { t } from '@/services/i18n';
 
-import { formatDate, formatRupees } from './format';
+import { formatDate, formatMoney, formatRupees } from './format';
+import { roundToSignificantDigits } from './numbers';
 
 type StateCode = keyof typeof states;
 
@@ -22,8 +23,14 @@ export function formatSite({ officialSite }: LoanScheme): string {
   return officialSite.replace(/^https:\/\/(www\.)?/, '');
 }
 
+/** Writes a round limit in lakhs or crores, and any other to the rupee. */
+function formatLimit(amount: number): string {
+  const isRound = roundToSignificantDigits(amount, 2) === amount;
+  return isRound ? formatMoney(amount) : formatRupees(amount);
+}
+
 export function describeBand({ minAmount, maxAmount }: LoanScheme): string {
-  const band = { min: formatRupees(minAmount), max: formatRupees(maxAmount) };
+  const band = { min: formatLimit(minAmount), max: formatLimit(maxAmount) };
   return minAmount === 0 ? t('loans.bandFromZero', band) : t('loans.band', band);
 }
 

@@ -1,6 +1,7 @@
 export const money = {
   title: 'Money plan',
   profit: 'Profit a month',
+  roughProfit: 'Profit a month, a rough guess',
   revenue: 'Revenue a month',
   setup: 'Setup cost',
   setupNote: 'Before you open',

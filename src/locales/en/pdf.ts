@@ -3,16 +3,18 @@ export const pdf = {
   fileName: 'Business plan - {{idea}}.pdf',
   overline: 'Business plan',
   brand: 'Mauka',
-  position: '{{lat}}° N, {{lng}}° E · scanned {{date}} within {{radius}}',
+  position: '{{latitude}}° N, {{longitude}}° E · scanned {{date}} within {{radius}}',
   figures: {
     setup: 'Fit-out, equipment, stock, deposit',
     revenue: 'At full sales, from month {{month}}',
     profit: 'Before owner’s pay and loan repayments',
-    lowBreakEven: 'At the low end: {{breakEven}}',
+    lowBreakEven: 'At the low end: {{low}}',
+    lateBreakEven: '{{middle}}; at the low end, {{low}}',
+    noBreakEven: 'Sales do not cover the costs',
   },
   market: {
     heading: 'The location',
-    score: 'Scores {{score}} out of 100.',
+    score: 'Mauka score {{score}}/100.',
     group: 'Customers',
     people: 'People in {{distance}}',
     walkIns: 'Walk-ins',
@@ -27,15 +29,16 @@ export const pdf = {
     legend: { site: 'Site', others: 'Other shops' },
   },
   cash: {
-    heading: 'Cash flow in the first year',
+    heading: 'Cash in the first year',
     note: 'At the middle of the estimate, after {{setup}} of setup cost. Amounts in {{unit}}.',
     units: { rupee: 'rupees', thousand: 'thousands of rupees', lakh: 'lakhs of rupees' },
-    axis: 'Cash ₹0',
+    axis: '₹0',
   },
   loans: {
     heading: 'Loan schemes for {{amount}} in {{state}}',
     more_one: 'One more scheme covers this amount.',
     more_other: '{{count}} more schemes cover this amount.',
+    eligibility: 'Main rules: {{rules}}.',
     noMatch: 'No government scheme on our list covers this amount.',
     unavailable: 'The list of loan schemes was not available when this plan was made.',
   },
@@ -55,7 +58,8 @@ export const pdf = {
     openingSales: 'Sales in month 1',
     required: 'Bills a day to cover costs',
   },
-  credit:
-    'Map data © OpenStreetMap contributors (ODbL){{date}}. Population: {{populationSource}}. Town data: GeoNames (CC BY 4.0).',
+  mapCredit:
+    'Map data © OpenStreetMap contributors (ODbL){{date}}. Town data: GeoNames (CC BY 4.0).',
+  populationCredit: 'Population: {{populationSource}}.',
   creditDate: ', {{date}}',
 } as const;

@@ -18,7 +18,8 @@ function renderFooter({ scan }: PlanPage): Html {
   const date = mapDataDate ? t('pdf.creditDate', { date: formatDate(mapDataDate) }) : '';
   return html`<footer class="note">
     <p><b>${t('common.estimatesNote')}</b></p>
-    <p class="two-lines">${t('pdf.credit', { date, populationSource })}</p>
+    <p>${t('pdf.mapCredit', { date })}</p>
+    <p class="one-line">${t('pdf.populationCredit', { populationSource })}</p>
   </footer>`;
 }
 

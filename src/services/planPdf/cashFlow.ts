@@ -1,20 +1,10 @@
-import { LIGHT_COLORS } from '@/constants/colors';
 import { layoutCashChart } from '@/domain/money/cashChart';
-import { PROJECTION_MONTH_COUNT } from '@/domain/money/projection';
 import type { CashFlowMonth, Projection } from '@/domain/money/types';
 import { t } from '@/services/i18n';
 import { formatRupees } from '@/utils/format';
 import { formatInteger } from '@/utils/numbers';
 
 import { type Html, html } from './html';
-
-const WIDTH = 708;
-const LABEL_WIDTH = 48;
-const COLUMN_WIDTH = (WIDTH - LABEL_WIDTH) / PROJECTION_MONTH_COUNT;
-const BAR_WIDTH = 42;
-const CHART_HEIGHT = 76;
-/** Room above and below the bars for the label of the zero line. */
-const CHART_PADDING = 5;
 
 /** A column holds seven digits. */
 const MAX_CELL_VALUE = 9_999_999;
@@ -33,24 +23,20 @@ function chooseUnit(monthly: CashFlowMonth[]): (typeof UNITS)[number] {
 
 function renderChart(monthly: CashFlowMonth[]): Html {
   const { baseline, bars } = layoutCashChart(monthly);
-  const { danger, success, muted } = LIGHT_COLORS;
-  const baselineY = CHART_PADDING + baseline * CHART_HEIGHT;
-  return html`<svg class="cash-chart" width="${WIDTH}" height="${CHART_HEIGHT + 2 * CHART_PADDING}">
+  return html`<div class="chart">
     ${bars.map(
-      ({ month, isNegative, top, height }) =>
-        html`<rect
-          x="${LABEL_WIDTH + month * COLUMN_WIDTH - BAR_WIDTH}"
-          y="${CHART_PADDING + top * CHART_HEIGHT}"
-          width="${BAR_WIDTH}"
-          height="${height * CHART_HEIGHT}"
-          rx="2"
-          fill="${isNegative ? danger : success}"
-          opacity="${isNegative ? 0.55 : 1}"
-        />`,
+      ({ isNegative, top, height }) =>
+        html`<div>
+          <div
+            class="bar ${isNegative ? 'loss' : 'gain'}"
+            style="top: ${top * 100}%; height: ${height * 100}%"
+          ></div>
+        </div>`,
     )}
-    <path d="M${LABEL_WIDTH} ${baselineY}H${WIDTH}" stroke="${muted}" />
-    <text y="${baselineY + 3}" font-size="9.5" fill="${muted}">${t('pdf.cash.axis')}</text>
-  </svg>`;
+    <p class="baseline" style="top: ${baseline * 100}%">
+      <span class="note">${t('pdf.cash.axis')}</span>
+    </p>
+  </div>`;
 }
 
 export function renderCashFlow({ monthly, setupCost }: Projection): Html {
@@ -61,7 +47,7 @@ export function renderCashFlow({ monthly, setupCost }: Projection): Html {
     setup: formatRupees(setupCost),
     unit: t(`pdf.cash.units.${unit.name}`),
   });
-  return html`<section>
+  return html`<section class="cash-flow">
     <div class="section-heading row">
       <h2>${t('pdf.cash.heading')}</h2>
       <p class="note">${note}</p>
@@ -69,7 +55,7 @@ export function renderCashFlow({ monthly, setupCost }: Projection): Html {
     ${renderChart(monthly)}
     <table class="cash ruled">
       <tr>
-        <th style="width: ${LABEL_WIDTH}px">${t('money.table.month')}</th>
+        <th>${t('money.table.month')}</th>
         ${monthly.map(({ month }) => html`<th class="number">${month}</th>`)}
       </tr>
       <tr>

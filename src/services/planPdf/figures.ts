@@ -1,5 +1,5 @@
 import { OPENING_SALES_SHARES } from '@/domain/money/projection';
-import type { MoneyPlan } from '@/domain/money/types';
+import type { MoneyPlan, Projection } from '@/domain/money/types';
 import { t } from '@/services/i18n';
 import { describeBreakEven, describePayback, splitProfitRange } from '@/utils/describeMoney';
 import { formatMoneyRange } from '@/utils/format';
@@ -15,6 +15,17 @@ interface Figure {
   loss?: string;
   value: string;
   note: string;
+}
+
+function describeBreakEvenNote({ low, middle, breakEvenMonth }: Projection): string {
+  if (middle.paybackMonth === null) return t('pdf.figures.noBreakEven');
+  const months = {
+    middle: describePayback(middle.paybackMonth),
+    low: describePayback(low.paybackMonth).toLowerCase(),
+  };
+  return breakEvenMonth === null
+    ? t('pdf.figures.lateBreakEven', months)
+    : t('pdf.figures.lowBreakEven', months);
 }
 
 function listFigures({ site, projection }: MoneyPlan): Figure[] {
@@ -35,9 +46,7 @@ function listFigures({ site, projection }: MoneyPlan): Figure[] {
     {
       label: t('money.breakEven'),
       value: describeBreakEven(breakEvenMonth),
-      note: t('pdf.figures.lowBreakEven', {
-        breakEven: describePayback(low.paybackMonth).toLowerCase(),
-      }),
+      note: describeBreakEvenNote(projection),
     },
   ];
 }

@@ -15,8 +15,8 @@ export function renderHeader({ scan, idea, savedLabel, unitSystem, preparedAt }:
   const warning = getPlanWarning(idea);
   const hasOwnName = savedLabel !== null && !scan.address.startsWith(savedLabel);
   const position = t('pdf.position', {
-    lat: scan.lat.toFixed(COORDINATE_DECIMAL_COUNT),
-    lng: scan.lng.toFixed(COORDINATE_DECIMAL_COUNT),
+    latitude: scan.lat.toFixed(COORDINATE_DECIMAL_COUNT),
+    longitude: scan.lng.toFixed(COORDINATE_DECIMAL_COUNT),
     date: formatDate(scan.scannedAt),
     radius: formatDistance(scan.radiusM, unitSystem),
   });

@@ -7,8 +7,15 @@ import { type Html, html } from './html';
 import type { PlanPage } from './types';
 
 const MAX_SCHEME_COUNT = 5;
+/** Only the first schemes have room for their eligibility rules. */
+const MAX_DETAILED_COUNT = 2;
+const MAX_RULE_COUNT = 3;
 
-function renderMatch({ scheme, fit, caveats }: LoanMatch): Html {
+function renderMatch({ scheme, fit, caveats }: LoanMatch, index: number): Html {
+  const isDetailed = index < MAX_DETAILED_COUNT && fit !== 'unlikely';
+  const eligibility = t('pdf.loans.eligibility', {
+    rules: scheme.eligibility.slice(0, MAX_RULE_COUNT).join('. '),
+  });
   const caveat = caveats.length > 0 && t(`loans.caveats.${caveats[0]}`);
   return html`<div class="loan">
     <div class="row">
@@ -22,6 +29,7 @@ function renderMatch({ scheme, fit, caveats }: LoanMatch): Html {
           : html`<b>${caveat}</b> ${scheme.support}`
       }
     </p>
+    ${isDetailed && html`<p class="note two-lines">${eligibility}</p>`}
   </div>`;
 }
 

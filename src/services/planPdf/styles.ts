@@ -16,8 +16,8 @@ export const STYLE_ELEMENT: Html = {
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { font: 10.5px/15px -apple-system, Roboto, 'Noto Sans', sans-serif; color: ${body}; }
-main { width: 792px; height: 1104px; margin: 0 auto; padding: 36px 42px 14px; overflow: hidden;
-  display: flex; flex-direction: column; gap: 18px; }
+main { width: 792px; height: 1104px; margin: 0 auto; padding: 34px 42px 10px; overflow: hidden;
+  display: flex; flex-direction: column; justify-content: space-between; gap: 12px; }
 main > * { flex: none; }
 h1 { font-size: 30px; line-height: 38px; letter-spacing: -0.6px; color: ${ink}; }
 h2 { font-size: 12.5px; line-height: 18px; color: ${ink}; }
@@ -59,17 +59,25 @@ th, td, .one-line { white-space: nowrap; overflow: hidden; text-overflow: ellips
 .legend { display: flex; justify-content: center; gap: 10px; margin-top: 4px; }
 .legend i { display: inline-block; width: 6px; height: 6px; margin-right: 3px; border-radius: 3px; }
 
-.cash-chart { display: block; }
+/* The chart takes the height that the other sections leave. */
+.cash-flow { flex: 1 0 auto; max-height: 236px; display: flex; flex-direction: column; }
+.chart { flex: 1 0 44px; position: relative; display: flex; margin: 7px 0 3px 48px; }
+.chart > div { flex: 1; position: relative; }
+.bar { position: absolute; left: 16px; right: 0; border-radius: 2px; background: currentColor; }
+.bar.loss { opacity: 0.55; }
+.baseline { position: absolute; left: 0; right: 0; border-top: 1px solid ${muted}; }
+.baseline span { position: absolute; top: -7px; left: -48px; }
+.cash th:first-child { width: 48px; }
 .cash td { font-size: 9.5px; }
 .cash th, .cash td { height: 18px; }
 .cash .total td { font-weight: 700; }
 
 .loan { padding-bottom: 4px; margin-bottom: 4px; border-bottom: 1px solid ${line}; }
-.loan .note { flex: none; max-width: 52%; }
+.loan .row .note { flex: none; max-width: 52%; }
 .loan p { font-size: 9.5px; line-height: 13px; }
 .assumptions { margin: -5px 0 5px; table-layout: auto; }
 .assumptions td:last-child { font-weight: 700; color: ${ink}; }
 
-footer { margin-top: auto; padding-top: 7px; border-top: 1px solid ${line}; }
+footer { padding-top: 7px; border-top: 1px solid ${line}; }
 </style>`,
 };

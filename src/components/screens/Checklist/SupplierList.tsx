@@ -17,7 +17,7 @@ import { useFormatBearing } from '@/hooks/useFormatBearing';
 
 const MAX_MARKER_COUNT = 9;
 /** Leaves room for a marker above the farthest supplier. */
-const FOCUS_SCALE = 1.3;
+const FOCUS_SCALE = 1.1;
 
 interface SupplierListProps {
   scan: ScanResult;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextStyle, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
 import { Card } from '@/components/ui/Card';
@@ -15,7 +15,8 @@ import { PlanWorking } from './PlanWorking';
 
 const AMOUNT_COLUMNS = ['revenue', 'costs', 'cash'] as const;
 const MONTH_CELL = 'w-12 text-[13px]';
-const AMOUNT_CELL = 'flex-1 text-right text-[13px] tabular-nums';
+const AMOUNT_CELL = 'flex-1 text-right text-[13px]';
+const AMOUNT_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 const MAX_FONT_SCALE = 1.15;
 
 function Row({ row, isBreakEven }: { row: CashFlowMonth; isBreakEven: boolean }): ReactElement {
@@ -44,6 +45,7 @@ function Row({ row, isBreakEven }: { row: CashFlowMonth; isBreakEven: boolean })
         <Text
           key={column}
           className={twJoin(AMOUNT_CELL, column === 'cash' && cashClasses)}
+          style={AMOUNT_STYLE}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {formatInteger(row[column])}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import type { Confidence } from '@/domain/ideas/types';
 import type { Projection } from '@/domain/money/types';
 import { describeBreakEven } from '@/utils/describeMoney';
 
@@ -10,8 +11,14 @@ import { ProfitRange } from './ProfitRange';
 
 const VALUE_CLASSES = 'text-[15px] leading-[21px]';
 
+interface PinnedResultProps {
+  /** Absent while a field is invalid. */
+  projection?: Projection;
+  confidence: Confidence;
+}
+
 /** Keeps the result in view while the user edits a field far below it. */
-export function PinnedResult({ projection }: { projection?: Projection }): ReactElement {
+export function PinnedResult({ projection, confidence }: PinnedResultProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View
@@ -20,7 +27,9 @@ export function PinnedResult({ projection }: { projection?: Projection }): React
       className="absolute inset-x-0 top-0 flex-row justify-between gap-3 border-y border-line bg-card px-4 py-2"
     >
       <View className="shrink">
-        <Text variant="caption">{t('money.profit')}</Text>
+        <Text variant="caption">
+          {t(confidence === 'low' ? 'money.roughProfit' : 'money.profit')}
+        </Text>
         {projection ? (
           <ProfitRange projection={projection} className={VALUE_CLASSES} />
         ) : (

@@ -36,6 +36,7 @@ export function PlanEditor({ scan, idea, stored }: PlanEditorProps): ReactElemen
   const { plan } = form;
   const trade = CATALOGUE[idea.id];
   const warning = getPlanWarning(idea);
+  const confidence = getPlanConfidence(idea);
 
   const loanTables = useLoanTables();
   const schemes = loanTables.tables?.schemes;
@@ -69,7 +70,7 @@ export function PlanEditor({ scan, idea, stored }: PlanEditorProps): ReactElemen
               message={t(`money.warnings.${warning}.message`)}
             />
           )}
-          <ResultCards idea={idea} confidence={getPlanConfidence(idea)} plan={plan} />
+          <ResultCards idea={idea} confidence={confidence} plan={plan} />
           <SampleDataNotice scan={scan} />
           <CashChart monthly={plan?.projection.monthly} />
           <NumbersForm form={form} isFeeBased={trade.monthlyFee !== undefined} />
@@ -83,7 +84,7 @@ export function PlanEditor({ scan, idea, stored }: PlanEditorProps): ReactElemen
           />
           <EstimatesNote />
         </ScreenScrollView>
-        {isResultPinned && <PinnedResult projection={plan?.projection} />}
+        {isResultPinned && <PinnedResult projection={plan?.projection} confidence={confidence} />}
       </View>
       <ExportBar content={plan && { scan, idea, plan, loanMatches, stateCode }} />
     </>
