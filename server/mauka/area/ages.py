@@ -24,4 +24,4 @@ def get_age_shares(area: AreaProfile) -> dict[str, float]:
 
 
 def normalise_shares(values: FloatArray) -> FloatArray:
-    return values / values.sum()
+    return values / float(values.sum())

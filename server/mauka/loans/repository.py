@@ -21,11 +21,14 @@ def replace_loan_tables(session: Session, tables: LoanTables, *, is_bundled: boo
     """Replace the schemes without committing. A bundled table never replaces the operator's."""
     edition = LoanTableEdition(as_of=tables.as_of, is_bundled=is_bundled).model_dump()
     # The upsert locks the edition's row, which serialises concurrent loads.
-    upsert = insert(LoanTableEdition).values(edition)
-    upsert = upsert.on_conflict_do_update(
-        index_elements=["id"],
-        set_=edition,
-        where=col(LoanTableEdition.is_bundled) if is_bundled else None,
+    upsert = (
+        insert(LoanTableEdition)
+        .values(edition)
+        .on_conflict_do_update(
+            index_elements=["id"],
+            set_=edition,
+            where=col(LoanTableEdition.is_bundled).is_(True) if is_bundled else None,
+        )
     )
     if session.exec(upsert.returning(col(LoanTableEdition.id))).first() is None:
         return

@@ -1,6 +1,5 @@
 """The residents of a scan's circle, from the population grid in the database."""
 
-import math
 from dataclasses import dataclass
 
 import numpy as np
@@ -10,7 +9,7 @@ from sqlmodel import Session, col, select
 from mauka.api.schemas.scan import AgeBand, Demographics, PopulationCell
 from mauka.area.ages import get_age_shares
 from mauka.area.grid import CELL_SIZE_DEG, Window, get_cell_indexes
-from mauka.area.population_range import get_population_range
+from mauka.area.population_range import get_circle_area_km2, get_population_range
 from mauka.area.population_tiles import PopulationCells, decode_window, get_tile_indexes
 from mauka.area.profile import AreaProfile
 from mauka.geo import Point
@@ -75,13 +74,12 @@ def read_window(session: Session, window: Window, origin: Point) -> tuple[Popula
 
 
 def build_demographics(area: AreaProfile, population: int, radius_m: int) -> Demographics:
-    density_per_km2 = population / (math.pi * (radius_m / 1000) ** 2)
-    population_min, population_max = get_population_range(population, density_per_km2, radius_m)
+    population_min, population_max = get_population_range(population, radius_m)
     return Demographics(
         population=population,
         population_min=population_min,
         population_max=population_max,
-        density_per_km2=round(density_per_km2),
+        density_per_km2=round(population / get_circle_area_km2(radius_m)),
         age_bands=[AgeBand(band=band, share=share) for band, share in get_age_shares(area).items()],
     )
 

@@ -11,6 +11,7 @@ from numpy.typing import NDArray
 from mauka.area.bundled_files import POPULATION_GRID_PATH, STATE_GRID_PATH, TOWNS_PATH
 from mauka.area.grid import CELL_SIZE_DEG, GRID_NORTH, GRID_WEST, get_cell_indexes
 from mauka.area.lookup import OUTSIDE_INDIA
+from mauka.geo import FloatArray
 from scripts.build_population_grid import packages, territory
 from scripts.build_population_grid.people import build_population_grid
 from scripts.build_population_grid.state_outlines import parse_state_outlines
@@ -18,6 +19,16 @@ from scripts.build_population_grid.towns import build_towns, write_towns
 
 # A version header, then: a geographic model, cells as areas, and EPSG:4326.
 GEO_KEYS = (1, 1, 0, 3, 1024, 0, 1, 2, 1025, 0, 1, 1, 2048, 0, 1, 4326)
+
+# Far finer than the model's error, and it halves the file.
+QUANTISATION_STEP = 0.08
+
+
+def quantise_counts(people: FloatArray) -> NDArray[np.uint32]:
+    """Round to whole people on a logarithmic scale."""
+    steps = np.rint(np.log1p(people) / QUANTISATION_STEP)
+    counts: NDArray[np.uint32] = np.rint(np.expm1(steps * QUANTISATION_STEP)).astype(np.uint32)
+    return counts
 
 
 def write_geotiff(grid: NDArray[Any], output_path: Path) -> None:
@@ -50,8 +61,8 @@ def build_bundled_files(package_directory: Path) -> None:
         counted_towns, packages.read_uncounted_towns(package_directory), post_offices
     )
     towns = towns[state_grid[get_cell_indexes(towns.lat, towns.lng)] != OUTSIDE_INDIA]
-    post_offices["state"] = territory.get_state_numbers(post_offices, state_grid)
-    towns["state"] = territory.get_state_numbers(towns, state_grid)
+    post_offices["state"] = territory.get_state_numbers(post_offices.admin1)
+    towns["state"] = territory.get_state_numbers(towns.admin1)
     territory.correct_border_towns(state_grid, towns, post_offices)
 
     people = build_population_grid(
@@ -59,7 +70,7 @@ def build_bundled_files(package_directory: Path) -> None:
     )
     write_towns(towns, TOWNS_PATH)
     write_geotiff(state_grid, STATE_GRID_PATH)
-    write_geotiff(np.rint(people).astype(np.uint32), POPULATION_GRID_PATH)
+    write_geotiff(quantise_counts(people), POPULATION_GRID_PATH)
     print(f"Wrote {len(towns):,} towns and a grid of {people.sum():,.0f} people.")
 
 

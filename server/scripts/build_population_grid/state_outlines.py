@@ -12,7 +12,9 @@ from mauka.geo import FloatArray
 MAP_WEST, MAP_NORTH, MAP_EAST, MAP_SOUTH = 68.18401, 37.084109, 97.418146, 6.753659
 MAP_WIDTH, MAP_HEIGHT = 611.86, 695.70181
 # The map has the codes and territories of 2014.
-CURRENT_CODES = {"CT": "CG", "DD": "DH", "DN": "DH", "OR": "OD", "TG": "TS", "UT": "UK"}
+CURRENT_CODES = {"CT": "CG", "DN": "DH", "OR": "OD", "TG": "TS", "UT": "UK"}
+# The map draws Daman and Diu on the wrong land; `correct_border_towns` restores them.
+MISPLACED_CODE = "DD"
 # Ladakh is the part of the former Jammu and Kashmir beyond the Great Himalayan range.
 LADAKH_EXTENT = shapely.from_wkt(
     "POLYGON ((72 35.3, 74.1 35.1, 74.6 34.85, 75.3 34.6, 75.45 34.28, 75.85 33.95, 76.25 33.7, "
@@ -25,10 +27,11 @@ def parse_state_outlines(svg: str) -> dict[str, shapely.Geometry]:
     outlines: dict[str, shapely.Geometry] = {}
     for path in ElementTree.fromstring(svg):
         map_code = path.attrib["id"].upper()
+        if map_code == MISPLACED_CODE:
+            continue
         code = f"IN-{CURRENT_CODES.get(map_code, map_code)}"
         rings = [unproject_points(ring) for ring in parse_rings(path.attrib["d"]) if len(ring) > 3]
-        parts = [shapely.Polygon(ring).buffer(0) for ring in rings]
-        outlines[code] = shapely.union_all([outlines.get(code), *parts])
+        outlines[code] = shapely.union_all([shapely.Polygon(ring).buffer(0) for ring in rings])
     outlines["IN-LA"] = outlines["IN-JK"] & LADAKH_EXTENT
     outlines["IN-JK"] -= LADAKH_EXTENT
     return outlines

@@ -23,6 +23,14 @@ STATE_MAP_ERROR_CELLS = 6
 MAX_TOWN_DISPLACEMENT_M = 8_000
 TOWN_CLAIM_RADIUS_M = 2_000
 LAND_SAMPLE_OFFSETS = (-1 / 3, 0, 1 / 3)
+GEONAMES_ADMIN1_CODES = {
+    "IN-AN": 1, "IN-AP": 2, "IN-AR": 30, "IN-AS": 3, "IN-BR": 34, "IN-CG": 37, "IN-CH": 5,
+    "IN-DH": 52, "IN-DL": 7, "IN-GA": 33, "IN-GJ": 9, "IN-HP": 11, "IN-HR": 10, "IN-JH": 38,
+    "IN-JK": 12, "IN-KA": 19, "IN-KL": 13, "IN-LA": 41, "IN-LD": 14, "IN-MH": 16, "IN-ML": 18,
+    "IN-MN": 17, "IN-MP": 35, "IN-MZ": 31, "IN-NL": 20, "IN-OD": 21, "IN-PB": 23, "IN-PY": 22,
+    "IN-RJ": 24, "IN-SK": 29, "IN-TN": 25, "IN-TR": 26, "IN-TS": 40, "IN-UK": 39, "IN-UP": 36,
+    "IN-WB": 28,
+}  # fmt: skip
 
 
 def rasterise_geometry(geometry: shapely.Geometry, offset: tuple[float, float] = (0, 0)) -> Mask:
@@ -82,25 +90,26 @@ def build_territory(is_on_state_map: Mask, countries: dict[str, shapely.Geometry
     return territory
 
 
-def get_state_numbers(places: pd.DataFrame, state_grid: StateGrid) -> pd.Series:
-    """Translate the GeoNames `admin1` of each row: it names the state where most of them lie."""
-    located = places.assign(state=state_grid[get_cell_indexes(places.lat, places.lng)])
-    modes = located.groupby("admin1").state.agg(lambda numbers: numbers.mode()[0])
-    return places.admin1.map(modes)
+def get_state_numbers(admin1_codes: pd.Series) -> pd.Series:
+    """Translate GeoNames state codes to the values of the state grid."""
+    states = enumerate(load_states(), start=1)
+    return admin1_codes.map({GEONAMES_ADMIN1_CODES[state.code]: number for number, state in states})
 
 
 def correct_border_towns(
     state_grid: StateGrid, towns: pd.DataFrame, post_offices: pd.DataFrame
 ) -> None:
-    """Move a town's cells to its `state` where the map puts them just across a border.
+    """Move a town's cells to its `state` where the map puts them across a border.
 
-    GeoNames files some towns under the wrong state too, so a post office must confirm it.
+    GeoNames files some towns under the wrong state too, so a post office of the town's name or a
+    row of the corrections must confirm it.
     """
     office_keys = set(zip(post_offices.admin1, post_offices["name"].map(get_stem), strict=True))
     for town in towns.sort_values("population", kind="stable").itertuples():
         origin = Point(town.lat, town.lng)
         nearby_states = state_grid[Window.around(origin, MAX_TOWN_DISPLACEMENT_M).slices]
-        if town.state not in nearby_states or (town.admin1, get_stem(town.name)) not in office_keys:
+        has_office = (town.admin1, get_stem(town.name)) in office_keys
+        if not (town.is_corrected or (has_office and town.state in nearby_states)):
             continue
         window = Window.around(origin, TOWN_CLAIM_RADIUS_M)
         cells = state_grid[window.slices]

@@ -36,15 +36,17 @@ def build_towns(
     counted: pd.DataFrame, uncounted: pd.DataFrame, post_offices: pd.DataFrame
 ) -> pd.DataFrame:
     """Return one row per town, with OUTPUT_COLUMNS and `admin1`."""
-    listed = pd.concat([apply_corrections(counted), pd.read_csv(MISSING_TOWNS_PATH)])
+    missing = pd.read_csv(MISSING_TOWNS_PATH).assign(is_corrected=True)
+    listed = pd.concat([apply_corrections(counted), missing])
     listed = listed.sort_values("population", ascending=False, kind="stable")
     towns = pd.concat([listed, uncounted], ignore_index=True)
+    towns["is_corrected"] = towns.is_corrected.notna()
     towns["name"] = towns["name"].map(strip_accents)
     towns["alternate_names"] = towns.alternate_names.fillna("").map(select_useful_names)
     towns = merge_duplicates(towns)
     is_uncounted = towns.population.isna()
     towns.loc[is_uncounted, "population"] = estimate_populations(towns[is_uncounted], post_offices)
-    return classify_towns(towns.astype({"population": int}))
+    return classify_towns(towns.astype({"population": int, "admin1": int}))
 
 
 def apply_corrections(counted: pd.DataFrame) -> pd.DataFrame:
@@ -75,12 +77,12 @@ def merge_duplicates(towns: pd.DataFrame) -> pd.DataFrame:
     duplicate_indexes = set()
     for kept_index, index in sorted(KDTree(towns[["lat", "lng"]]).query_pairs(SAME_NAME_DEG)):
         kept, town = rows[kept_index], rows[index]
-        if town.is_corrected is True or kept_index in duplicate_indexes:
+        if town.is_corrected or kept_index in duplicate_indexes:
             continue
-        if any(are_names_alike(town.name, name) for name in [kept.name, *kept.alternate_names]):
+        is_same_site = np.hypot(kept.lat - town.lat, kept.lng - town.lng) < SAME_SITE_DEG
+        kept_names = [kept.name, *kept.alternate_names]
+        if is_same_site or any(are_names_alike(town.name, name) for name in kept_names):
             kept.alternate_names.extend([town.name, *town.alternate_names])
-            duplicate_indexes.add(index)
-        elif np.hypot(kept.lat - town.lat, kept.lng - town.lng) < SAME_SITE_DEG:
             duplicate_indexes.add(index)
     return towns.drop(index=list(duplicate_indexes))
 
@@ -103,7 +105,9 @@ def classify_towns(towns: pd.DataFrame) -> pd.DataFrame:
     """Fill in the kinds and tiers that the corrections leave open."""
     is_city = towns.population >= MIN_CITY_POPULATION
     is_town = towns.population >= MIN_TOWN_POPULATION
-    kinds = np.select([is_city, is_town], [LocalityKind.CITY, LocalityKind.TOWN], "village")
+    kinds = np.select(
+        [is_city, is_town], [LocalityKind.CITY, LocalityKind.TOWN], LocalityKind.VILLAGE
+    )
     tiers = np.where(is_town, AreaTier.TIER3, AreaTier.RURAL)
     return towns.assign(
         kind=towns.kind.where(towns.kind.notna(), kinds),
