@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { expect } from './test';
 import type { LatLng } from '../../src/domain/geo/distance';
 import type { ScanResult } from '../../src/domain/scan/types';
-
-import { expect } from './test';
 
 export const METRO_PIN = { lat: 12.974, lng: 77.64 };
 

@@ -51,29 +51,29 @@ export function useDeviceLocation(): DeviceLocation {
   const initialStatus = pin ? 'idle' : 'locating';
   const status = outcome?.pin === pin ? outcome.status : initialStatus;
 
-  async function updatePin(permissionRequest: Promise<LocationPermission>): Promise<void> {
-    const startPin = getPin();
-    const report = (nextStatus: LocationStatus): void => {
-      if (getPin() === startPin) setOutcome({ status: nextStatus, pin: startPin });
-    };
-    let slowTimer: ReturnType<typeof setTimeout> | undefined;
-    try {
-      const permission = await permissionRequest;
-      if (permission !== 'granted') return report(permission);
-      report('locating');
-      slowTimer = setTimeout(() => report('slow'), SLOW_POSITION_MS);
-      const result = await location.getPosition();
-      if (getPin() !== startPin) return;
-      if (result.status === 'found') useScanStore.setState({ pin: result.position });
-      setOutcome({ status: getResultStatus(result), pin: getPin() });
-    } catch {
-      report('unavailable');
-    } finally {
-      clearTimeout(slowTimer);
-    }
+  function reportStatus(startPin: LatLng | null, nextStatus: LocationStatus): void {
+    if (getPin() === startPin) setOutcome({ status: nextStatus, pin: startPin });
   }
 
-  const locateIfPermitted = useEffectEvent(() => void updatePin(location.getPermission()));
+  async function movePinToDevice(startPin: LatLng | null): Promise<void> {
+    reportStatus(startPin, 'locating');
+    const slowTimer = setTimeout(() => reportStatus(startPin, 'slow'), SLOW_POSITION_MS);
+    const result = await location.getPosition().finally(() => clearTimeout(slowTimer));
+    if (getPin() !== startPin) return;
+    if (result.status === 'found') useScanStore.setState({ pin: result.position });
+    reportStatus(getPin(), getResultStatus(result));
+  }
+
+  function startLocating(permissionRequest: Promise<LocationPermission>): void {
+    const startPin = getPin();
+    permissionRequest
+      .then((permission) =>
+        permission === 'granted' ? movePinToDevice(startPin) : reportStatus(startPin, permission),
+      )
+      .catch(() => reportStatus(startPin, 'unavailable'));
+  }
+
+  const locateIfPermitted = useEffectEvent(() => startLocating(location.getPermission()));
 
   useEffect(() => {
     if (pin === null) locateIfPermitted();
@@ -91,6 +91,6 @@ export function useDeviceLocation(): DeviceLocation {
   return {
     status,
     isLocating: status === 'locating' || status === 'slow',
-    locate: () => void updatePin(location.requestPermission()),
+    locate: () => startLocating(location.requestPermission()),
   };
 }

@@ -77,7 +77,8 @@ export function MapControls({
   const { t } = useTranslation();
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0" style={padding}>
-      <View pointerEvents="none" className="absolute bottom-2 left-4">
+      <View pointerEvents="none" className="absolute bottom-1.5 left-3 px-1 py-0.5">
+        <View className="absolute inset-0 rounded-md bg-mapGround opacity-70" />
         {metresPerPoint !== null && <ScaleBar metresPerPoint={metresPerPoint} />}
         <Text allowFontScaling={false} className={CAPTION_CLASSES}>
           {t('map.credit')}

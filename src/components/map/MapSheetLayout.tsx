@@ -90,7 +90,7 @@ export function MapSheetLayout({
           ]}
           handleIndicatorStyle={{ backgroundColor: colors.handle, width: 56, height: 5 }}
         >
-          {sheetHeader ? <View className="px-4 pb-2">{sheetHeader}</View> : null}
+          {sheetHeader ? <View className="px-4 pb-3">{sheetHeader}</View> : null}
           {children}
         </BottomSheet>
       </View>

@@ -24,7 +24,8 @@ export const NO_PADDING: MapPadding = { top: 0, bottom: 0 };
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const EARTH_RADIUS_M = METRES_PER_DEGREE / RADIANS_PER_DEGREE;
-const FIT_MARGIN = { x: 32, y: 24 };
+/** The top margin leaves room for a marker that stands on the rim. */
+const FIT_MARGIN = { side: 32, top: 34, bottom: 18 };
 const MIN_FIT_DIAMETER = 80;
 
 export function toWorldPoint({ lat, lng }: LatLng): Point {
@@ -87,13 +88,12 @@ export function getPaddedCentre(padding: MapPadding): Point {
 }
 
 export function fitCamera(focus: Circle, size: Size, padding: MapPadding): Camera {
-  const diameter = Math.min(
-    size.width - 2 * FIT_MARGIN.x,
-    size.height - padding.top - padding.bottom - 2 * FIT_MARGIN.y,
-  );
+  const top = padding.top + FIT_MARGIN.top;
+  const bottom = padding.bottom + FIT_MARGIN.bottom;
+  const diameter = Math.min(size.width - 2 * FIT_MARGIN.side, size.height - top - bottom);
   const resolution =
     toWorldLength(2 * focus.radiusM, focus.lat) / Math.max(MIN_FIT_DIAMETER, diameter);
-  return panCamera({ ...toWorldPoint(focus), resolution }, getPaddedCentre(padding));
+  return panCamera({ ...toWorldPoint(focus), resolution }, getPaddedCentre({ top, bottom }));
 }
 
 /** True when `to` is several screens from `from`, where an animation would show only a blur. */

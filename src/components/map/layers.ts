@@ -13,15 +13,18 @@ export const SELECTED_DOT = { radius: 8, ringWidth: 3 };
 /** The share of a heat cell's width that is painted; the rest separates it from its neighbours. */
 export const HEAT_CELL_FILL_SHARE = 0.9;
 
-export const HEAT_LEVEL_COUNT = 8;
-const MIN_HEAT_OPACITY = 0.1;
+/** From quiet to busy. There are few levels, so that cells of one opacity share a path. */
+export const HEAT_OPACITIES = [0.06, 0.16, 0.32, 0.5, 0.66, 0.8, 0.91, 1];
+
 const DIMMED_HEAT_FACTOR = 0.45;
 const DOT_TOUCH_RADIUS = 22;
+/** A marker nearer to the radius label than this share of the radius would cover it. */
+const LABEL_CLEARANCE_SHARE = 0.4;
 
-/** Quantises `weight`, between 0 and 1, so that cells of one opacity share a path. */
+/** `weight` is between 0 and 1. */
 export function getHeatOpacity(weight: number, isDimmed = false): number {
-  const level = Math.round(weight * (HEAT_LEVEL_COUNT - 1)) / (HEAT_LEVEL_COUNT - 1);
-  return (MIN_HEAT_OPACITY + (1 - MIN_HEAT_OPACITY) * level) * (isDimmed ? DIMMED_HEAT_FACTOR : 1);
+  const opacity = HEAT_OPACITIES[Math.round(weight * (HEAT_OPACITIES.length - 1))];
+  return isDimmed ? opacity * DIMMED_HEAT_FACTOR : opacity;
 }
 
 /** Dots shrink as more of them share the view, so that streets stay distinct. */
@@ -46,8 +49,15 @@ export function getSelectedDot({ dots, selectedDotId }: AreaMapProps): MapDot | 
   return selectedDotId ? dots?.find(({ id }) => id === selectedDotId) : undefined;
 }
 
-export function getRadiusLabelPosition(circle: Circle): LatLng {
-  return createProjection(circle).toLatLng({ x: 0, y: circle.radiusM });
+/** Returns the top of `circle`, or its bottom when one of `markers` stands near the top. */
+export function getRadiusLabelPosition(circle: Circle, markers: readonly LatLng[] = []): LatLng {
+  const { toLatLng } = createProjection(circle);
+  const top = toLatLng({ x: 0, y: circle.radiusM });
+  const { getDistanceM } = createProjection(top);
+  const isCovered = markers.some(
+    (marker) => getDistanceM(marker) < LABEL_CLEARANCE_SHARE * circle.radiusM,
+  );
+  return isCovered ? toLatLng({ x: 0, y: -circle.radiusM }) : top;
 }
 
 /** Handles a tap at `position`: it places a movable pin, and selects the nearest dot in reach. */

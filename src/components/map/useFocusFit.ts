@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { type Camera, fitCamera, NO_PADDING, type Size } from './camera';
+import { CONTROL_SIZES } from './MapControls';
 import type { AreaMapProps } from './types';
 
 /**
@@ -8,13 +9,15 @@ import type { AreaMapProps } from './types';
  * only until the user moves the camera, which the caller reports through the returned function.
  */
 export function useFocusFit(
-  { focus, focusKey, padding = NO_PADDING }: AreaMapProps,
+  { focus, focusKey, padding = NO_PADDING, accessory }: AreaMapProps,
   size: Size | null,
   moveCamera: (camera: Camera) => void,
 ): () => void {
   const hasUserMoved = useRef(false);
   const fitFocus = useEffectEvent(() => {
-    if (size && !hasUserMoved.current) moveCamera(fitCamera(focus, size, padding));
+    if (!size || hasUserMoved.current) return;
+    const bottom = padding.bottom + (accessory ? CONTROL_SIZES.accessory.height : 0);
+    moveCamera(fitCamera(focus, size, { top: padding.top, bottom }));
   });
 
   useEffect(() => {

@@ -1,15 +1,16 @@
 import KDBush from 'kdbush';
 import orderBy from 'lodash/orderBy';
 
-import { createProjection, getDistanceM, type LatLng, type Projection } from '../geo/distance';
-
 import { createLandmarkFinder, type Landmark } from './landmarks';
 import type { ScanResult } from './types';
+import { createProjection, getDistanceM, type LatLng, type Projection } from '../geo/distance';
 
 export const ZONE_RADIUS_M = 150;
 
 const MAX_ZONE_COUNT = 5;
 const MIN_ZONE_WEIGHT = 0.3;
+/** One large college heats its cell, but does not make a busy street. */
+const MIN_ZONE_PLACE_COUNT = 3;
 /** Zones stay this share of the scan's radius apart, so that they are not all on one street. */
 const SEPARATION_SHARE = 0.3;
 
@@ -52,6 +53,8 @@ export function findBusiestZones(scan: ScanResult): BusyZone[] {
   for (const cell of orderBy(candidates, ['weight', 'shopCount'], ['desc', 'desc'])) {
     if (zones.length === MAX_ZONE_COUNT) break;
     if (zones.some((zone) => getDistanceM(zone, cell) < minSeparationM)) continue;
+    const poiCount = countPois(cell);
+    if (cell.shopCount + poiCount < MIN_ZONE_PLACE_COUNT) continue;
     const usedNames = zones.flatMap((zone) => zone.landmark?.name ?? []);
     zones.push({
       rank: zones.length + 1,
@@ -59,7 +62,7 @@ export function findBusiestZones(scan: ScanResult): BusyZone[] {
       lng: cell.lng,
       landmark: findLandmark(cell, usedNames),
       shopCount: cell.shopCount,
-      poiCount: countPois(cell),
+      poiCount,
     });
   }
   return zones;

@@ -1,6 +1,5 @@
-import type { LatLng } from '../geo/distance';
-
 import type { RadiusM } from './types';
+import type { LatLng } from '../geo/distance';
 
 export const SCAN_RADII_M: readonly RadiusM[] = [500, 1000, 2000, 3000];
 

@@ -1,8 +1,7 @@
 import minBy from 'lodash/minBy';
 
-import { createProjection, type LatLng } from '../geo/distance';
-
 import type { PoiType, ScanResult } from './types';
+import { createProjection, type LatLng } from '../geo/distance';
 
 export interface Landmark extends LatLng {
   name: string;
@@ -11,14 +10,18 @@ export interface Landmark extends LatLng {
   distanceM: number;
 }
 
-/** How far away people would still give directions by a place. Other types are no landmark. */
-const POI_REACH_M: Partial<Record<PoiType, number>> = {
+/** How far away people would still give directions by a place of each type. */
+type ReachTable = Partial<Record<PoiType, number>>;
+
+const MAJOR_REACH_M: ReachTable = {
   metro_station: 400,
   rail_station: 400,
   bus_station: 300,
   mall: 300,
   marketplace: 300,
   university: 300,
+};
+const MINOR_REACH_M: ReachTable = {
   college: 200,
   hospital: 150,
   school: 120,
@@ -41,15 +44,19 @@ function toCandidate(
 }
 
 /**
- * Returns a function that names the landmark of a point: a well-known kind of place in reach,
- * else the nearest named shop, else the nearest locality, else null.
+ * Returns a function that names the landmark of a point: a major place in reach, else a minor
+ * one, else the nearest named shop, else the nearest locality, else null.
  */
 export function createLandmarkFinder(scan: ScanResult): LandmarkFinder {
-  const tiers = [
-    [...scan.pois, ...scan.bufferPois].flatMap((poi) => {
-      const reachM = POI_REACH_M[poi.type];
+  const pois = [...scan.pois, ...scan.bufferPois];
+  const getPoiCandidates = (reachTable: ReachTable): Candidate[] =>
+    pois.flatMap((poi) => {
+      const reachM = reachTable[poi.type];
       return reachM ? [toCandidate(poi, reachM, poi.type)] : [];
-    }),
+    });
+  const tiers = [
+    getPoiCandidates(MAJOR_REACH_M),
+    getPoiCandidates(MINOR_REACH_M),
     scan.competitors.map((shop) => toCandidate(shop, SHOP_REACH_M)),
     scan.localities.map((locality) => toCandidate(locality, LOCALITY_REACH_M)),
   ].map((candidates) => candidates.filter(({ name }) => name !== ''));

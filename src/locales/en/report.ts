@@ -5,7 +5,7 @@ export const report = {
   views: { competitors: 'Competitors', people: 'People', heatmap: 'Heatmap' },
   seeIdeas: 'See ranked ideas',
   scanAgain: 'Scan again',
-  stored: 'Stored scan from {{date}}. Shops may have changed.',
+  stored: 'Stored scan from {{date}}, read-only.',
   fewBusinesses: 'Few mapped businesses here — estimates are low confidence.',
   regionNotLoaded: {
     title: 'No shop data for this region yet',
@@ -59,7 +59,7 @@ export const report = {
     modelled: 'Modelled estimate',
     ageMix: 'Age mix',
     ageBand: 'Age {{band}}: {{share}}',
-    ageBasis: 'Typical for this kind of area in the state, not counted here.',
+    ageBasis: 'Typical for the state, not counted here.',
     places: {
       college: 'Colleges',
       office: 'Offices',

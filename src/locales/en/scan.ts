@@ -13,13 +13,12 @@ export const scan = {
     openSettings: 'Settings',
     undetermined: {
       title: 'Start from where you stand',
-      message:
-        'Mauka uses your location only to place the pin. You can also search, or tap the map.',
+      message: 'Your location only places the pin. Or search, or tap the map.',
     },
     denied: {
       title: 'Location is not allowed',
       message:
-        'Mauka wants it only to put the pin where you stand. You can still search, or tap the map to drop the pin.',
+        'Mauka wants it only to put the pin where you stand. Search, or tap the map instead.',
     },
     slow: {
       title: 'Still looking for you',

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { type Camera, type Point, type Size, toScreenPoint } from '../camera';
-
 import { type CanvasLayers, getCanvas, getContentBounds } from './canvas';
 import { GridShapes } from './GridShapes';
 

@@ -7,8 +7,7 @@ import { getDistinctWalkingRing } from '../layers';
 import { MapControls } from '../MapControls';
 import type { AreaMapProps } from '../types';
 import { useMapSize } from '../useMapSize';
-
-import { selectAreaNames } from './areaNames';
+import { placeAreaNames } from './areaNames';
 import { GridCanvas } from './GridCanvas';
 import { GridGround } from './GridGround';
 import { GridSymbols } from './GridSymbols';
@@ -68,7 +67,7 @@ export function GridMap(props: AreaMapProps): ReactElement {
       >
         <GridSymbols
           map={props}
-          visibleAreaNames={isReady ? selectAreaNames(props, drawnCamera, size) : []}
+          visibleAreaNames={isReady ? placeAreaNames(props, drawnCamera, size) : []}
           liveCamera={liveCamera}
         />
       </View>

@@ -8,7 +8,6 @@ import type { LatLng } from '@/domain/geo/distance';
 
 import { type Camera, fromScreenPoint, type Point, toLatLng, toWorldPoint } from '../camera';
 import { PIN_SIZE, PinSymbol } from '../MapSymbols';
-
 import { Anchored } from './Anchored';
 
 interface GridPinProps {

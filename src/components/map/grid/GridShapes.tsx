@@ -9,7 +9,6 @@ import {
   RADIUS_LINE_WIDTH,
   WALKING_RING_DASHES,
 } from '../layers';
-
 import type { Canvas, CanvasLayers } from './canvas';
 import { buildCirclePath, buildCirclePaths, buildDotPaths, buildHeatPaths } from './paths';
 

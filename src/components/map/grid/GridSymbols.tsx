@@ -10,7 +10,6 @@ import type { Camera } from '../camera';
 import { getRadiusLabelPosition, getSelectedDot, SELECTED_DOT } from '../layers';
 import { MarkerSymbol, PIN_SIZE, RADIUS_LABEL_SIZE, RadiusLabel } from '../MapSymbols';
 import type { AreaMapProps, MapAreaName } from '../types';
-
 import { Anchored } from './Anchored';
 import { getNameSize } from './areaNames';
 import { GridPin } from './GridPin';
@@ -26,7 +25,7 @@ interface GridSymbolsProps {
 /** Everything on the grid that keeps its size when the map is zoomed. */
 export function GridSymbols({ map, visibleAreaNames, liveCamera }: GridSymbolsProps): ReactElement {
   const colors = useColors();
-  const { pin, radiusCircle, dots, markers, selectedMarkerRank } = map;
+  const { pin, radiusCircle, markers, selectedMarkerRank } = map;
   const selectedDot = getSelectedDot(map);
   const markersBackToFront = sortBy(markers, [
     ({ rank }) => rank === selectedMarkerRank,
@@ -46,8 +45,7 @@ export function GridSymbols({ map, visibleAreaNames, liveCamera }: GridSymbolsPr
             variant="label"
             numberOfLines={1}
             allowFontScaling={false}
-            className="self-center overflow-hidden rounded px-1 text-[11px] leading-[16px]"
-            style={dots?.length || map.heat ? { backgroundColor: `${colors.card}D9` } : undefined}
+            className="text-center text-[11px] leading-[16px]"
           >
             {areaName.name}
           </Text>
@@ -56,7 +54,7 @@ export function GridSymbols({ map, visibleAreaNames, liveCamera }: GridSymbolsPr
       {radiusCircle && (
         <Anchored
           liveCamera={liveCamera}
-          position={getRadiusLabelPosition(radiusCircle)}
+          position={getRadiusLabelPosition(radiusCircle, markers)}
           size={RADIUS_LABEL_SIZE}
         >
           <RadiusLabel radiusM={radiusCircle.radiusM} />

@@ -8,7 +8,6 @@ import type { LatLng } from '@/domain/geo/distance';
 import { type Point, toWorldLength, toWorldPoint } from '../camera';
 import { getDotRadius, getHeatOpacity, HEAT_CELL_FILL_SHARE } from '../layers';
 import type { Circle, MapCircle, MapDot, MapHeat } from '../types';
-
 import type { Canvas } from './canvas';
 
 const HEAT_CORNER_SHARE = 0.22;

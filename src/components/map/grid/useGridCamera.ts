@@ -36,7 +36,6 @@ import {
 import { handleMapPress } from '../layers';
 import type { AreaMapProps } from '../types';
 import { useFocusFit } from '../useFocusFit';
-
 import { isRedrawDue } from './canvas';
 
 const MAX_TAP_DISTANCE = 8;

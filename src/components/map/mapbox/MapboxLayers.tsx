@@ -18,7 +18,6 @@ import {
   WALKING_RING_DASHES,
 } from '../layers';
 import type { AreaMapProps } from '../types';
-
 import { buildCircleFeatures, buildDotFeatures, buildHeatFeatures } from './geoJson';
 
 /** Lighter than on the grid, so that the streets show through. */

@@ -29,7 +29,6 @@ import { CONTROL_SIZES, MapControls } from '../MapControls';
 import type { TileMap, TileMapProps } from '../types';
 import { useFocusFit } from '../useFocusFit';
 import { useMapSize } from '../useMapSize';
-
 import { fromPosition, toCamera, toCameraStop, toZoomLevel } from './geoJson';
 import { MapboxLayers } from './MapboxLayers';
 import { MapboxSymbols } from './MapboxSymbols';

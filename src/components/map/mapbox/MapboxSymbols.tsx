@@ -6,7 +6,6 @@ import { useIsDark } from '@/hooks/useTheme';
 import { getRadiusLabelPosition } from '../layers';
 import { MarkerSymbol, PinSymbol, RadiusLabel } from '../MapSymbols';
 import type { AreaMapProps } from '../types';
-
 import { fromPosition, toPosition } from './geoJson';
 
 const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
@@ -26,7 +25,7 @@ export function MapboxSymbols({
         <MarkerView
           allowOverlap
           pointerEvents="none"
-          coordinate={toPosition(getRadiusLabelPosition(radiusCircle))}
+          coordinate={toPosition(getRadiusLabelPosition(radiusCircle, markers))}
         >
           <RadiusLabel radiusM={radiusCircle.radiusM} />
         </MarkerView>

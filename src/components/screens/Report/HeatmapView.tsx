@@ -1,10 +1,9 @@
 import compact from 'lodash/compact';
-import range from 'lodash/range';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getHeatOpacity, HEAT_LEVEL_COUNT } from '@/components/map/layers';
+import { HEAT_OPACITIES } from '@/components/map/layers';
 import { MapSheetScrollView } from '@/components/map/MapSheetContent';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
@@ -25,11 +24,11 @@ function HeatLegend(): ReactElement {
     <View aria-hidden className="mt-2 flex-row items-center gap-2.5">
       <Text variant="caption">{t('report.heatmap.quiet')}</Text>
       <View className="flex-1 flex-row gap-0.5">
-        {range(HEAT_LEVEL_COUNT).map((level) => (
+        {HEAT_OPACITIES.map((opacity) => (
           <View
-            key={level}
+            key={opacity}
             className="h-2.5 flex-1 rounded-[3px] bg-accent"
-            style={{ opacity: getHeatOpacity(level / (HEAT_LEVEL_COUNT - 1)) }}
+            style={{ opacity }}
           />
         ))}
       </View>

@@ -15,17 +15,15 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
-import { FEET_PER_MILE, METRES_PER_FOOT } from '@/domain/geo/units';
 import type { ScanResult } from '@/domain/scan/types';
+import { useFormatDensity } from '@/hooks/useFormatDensity';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
-import { useSettingsStore } from '@/stores/useSettingsStore';
 import { formatMonth } from '@/utils/format';
 import { formatEstimate, formatInteger } from '@/utils/numbers';
 
 import { AgeChart } from './AgeChart';
 import { ReportNotices } from './ReportNotices';
 
-const KM2_PER_SQUARE_MILE = ((FEET_PER_MILE * METRES_PER_FOOT) / 1000) ** 2;
 const PLACE_ROWS = [
   [
     { kind: 'college', icon: GraduationCap },
@@ -42,17 +40,12 @@ const PLACE_ROWS = [
 function PopulationCard({ scan }: { scan: ScanResult }): ReactElement {
   const { t } = useTranslation();
   const formatDistance = useFormatDistance();
-  const isMetric = useSettingsStore((state) => state.unitSystem === 'metres');
+  const formatDensity = useFormatDensity();
   const { population, populationMin, populationMax, densityPerKm2 } = scan.demographics;
   const range = t('report.people.range', {
     min: formatEstimate(populationMin),
     max: formatEstimate(populationMax),
   });
-  const density = isMetric
-    ? t('report.people.density', { density: formatEstimate(densityPerKm2) })
-    : t('report.people.densityPerSquareMile', {
-        density: formatEstimate(densityPerKm2 * KM2_PER_SQUARE_MILE),
-      });
   return (
     <Card accessible>
       <View className="flex-row items-center justify-between gap-2">
@@ -62,7 +55,7 @@ function PopulationCard({ scan }: { scan: ScanResult }): ReactElement {
         <Badge label={t('report.people.modelled')} />
       </View>
       <Text variant="hero">{formatEstimate(population)}</Text>
-      <Text className="text-muted">{`${range} · ${density}`}</Text>
+      <Text className="text-muted">{`${range} · ${formatDensity(densityPerKm2)}`}</Text>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import X from 'lucide-react-native/icons/x';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -39,19 +39,19 @@ function ShopFilterHeader({ filter, onFilterChange }: ShopFilterProps): ReactEle
   ];
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-center gap-3">
-        <IconTile {...SECTOR_STYLES[sector.sector]} />
+      <View className="-ml-0.5 flex-row items-center gap-2.5">
+        <IconButton
+          icon={ArrowLeft}
+          label={t('report.competitors.allSectors')}
+          onPress={() => onFilterChange(null)}
+        />
         <View className="flex-1">
           <Text variant="subheading" role="heading">
             {t(`sectors.${sector.sector}`)}
           </Text>
           <Text variant="caption">{facts.join(' · ')}</Text>
         </View>
-        <IconButton
-          icon={X}
-          label={t('report.competitors.allSectors')}
-          onPress={() => onFilterChange(null)}
-        />
+        <IconTile {...SECTOR_STYLES[sector.sector]} />
       </View>
       {sector.categories.length > 1 && (
         <ChipRow
