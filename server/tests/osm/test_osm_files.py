@@ -7,6 +7,7 @@ import pytest
 
 from mauka.errors import CommandError
 from mauka.geo import Point
+from mauka.importer.osm import features
 from mauka.importer.osm.extract import read_extract
 from tests.osm.tiny_map import build_node, build_outline, format_map
 
@@ -85,3 +86,11 @@ def test_bad_file_gives_one_line_and_keeps_the_earlier_import(
 def test_absent_file_is_named(tmp_path, import_file):
     with pytest.raises(CommandError, match="absent.osm is not a file"):
         import_file(tmp_path / "absent.osm")
+
+
+def test_objects_keep_their_tags_across_batches(read_map, monkeypatch):
+    monkeypatch.setattr(features, "BATCH_SIZE", 2)
+    nodes = [build_node(f"shop=gift|name=n{index}", index * 50, id=index) for index in range(1, 6)]
+    shops = read_map(*nodes).shops
+    assert [shop.name for shop in shops] == [shop.site.id for shop in shops]
+    assert len(shops) == 5

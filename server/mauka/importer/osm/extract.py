@@ -1,7 +1,6 @@
 """Reads an OSM file into the shops, POIs and localities that it holds."""
 
 from collections.abc import Callable
-from contextlib import ExitStack
 from dataclasses import dataclass, field
 from datetime import date
 from pathlib import Path
@@ -10,7 +9,7 @@ from mauka.enums import LocalityKind, PoiKind
 from mauka.errors import CommandError
 from mauka.importer.osm.features import Site, SkipCounts, Tags, iterate_features
 from mauka.importer.osm.footprint import CellRun, find_covered_runs
-from mauka.importer.osm.layers import start_layer_read
+from mauka.importer.osm.layers import Layer, start_layer_read
 from mauka.importer.osm.localities import LocalityPlace, build_locality
 from mauka.importer.osm.merging import merge_localities, merge_pois, merge_shops
 from mauka.importer.osm.pois import KIND_BY_TYPE, PoiPlace, build_poi, build_supplier
@@ -18,14 +17,7 @@ from mauka.importer.osm.selection import build_feature_filter
 from mauka.importer.osm.shops import ShopPlace, build_shop
 from mauka.importer.osm.tags import get_name_words
 
-# In the order in which their reads finish.
-STEP_BY_LAYER = {
-    "points": "Reading nodes",
-    "lines": "Reading open ways",
-    "multipolygons": "Reading outlines",
-}
-MERGE_STEP = "Merging duplicates"
-READ_STEP_COUNT = len(STEP_BY_LAYER) + 1
+READ_STEP_COUNT = 4
 
 
 @dataclass
@@ -49,26 +41,29 @@ def read_extract(path: Path, report_step: Callable[[str], None]) -> Extract:
     """Read the file at `path`. Raises CommandError if it is unreadable or has no place in India."""
     extract = Extract()
     where = build_feature_filter()
-    with ExitStack() as stack:
-        receivers = [
-            (step, stack.enter_context(start_layer_read(path, layer_name, where)))
-            for layer_name, step in STEP_BY_LAYER.items()
-        ]
-        for step, receive_layer in receivers:
+    # The outlines take longer than the other two layers together.
+    with start_layer_read(path, "multipolygons", where) as receive_outlines:
+        for layer_name, step in (("points", "Reading nodes"), ("lines", "Reading open ways")):
             report_step(step)
-            layer = receive_layer()
-            for site, tags in iterate_features(layer, extract.skip_counts):
-                add_places(extract, site, tags)
-            dates = filter(None, (extract.data_date, layer.last_edit_date))
-            extract.data_date = max(dates, default=None)
-    # The last read, of the outlines, visits every way.
-    extract.skip_counts.missing_nodes += layer.discarded_way_count
+            with start_layer_read(path, layer_name, where) as receive_layer:
+                add_layer(extract, receive_layer())
+        report_step("Reading outlines")
+        outlines = receive_outlines()
+    add_layer(extract, outlines)
+    # The read of the outlines visits every way, so its count includes the open ones.
+    extract.skip_counts.missing_nodes += outlines.discarded_way_count
     if not extract.place_count:
         raise CommandError(f"{path.name} holds no shop, point of interest or locality in India.")
-    report_step(MERGE_STEP)
-    extract.covered_runs = find_covered_runs(get_coverage_sites(extract), layer.header_box)
+    report_step("Merging duplicates")
+    extract.covered_runs = find_covered_runs(get_coverage_sites(extract), outlines.header_box)
     merge_duplicates(extract)
     return extract
+
+
+def add_layer(extract: Extract, layer: Layer) -> None:
+    for site, tags in iterate_features(layer, extract.skip_counts):
+        add_places(extract, site, tags)
+    extract.data_date = max(filter(None, (extract.data_date, layer.last_edit_date)), default=None)
 
 
 def add_places(extract: Extract, site: Site, tags: Tags) -> None:
@@ -76,10 +71,11 @@ def add_places(extract: Extract, site: Site, tags: Tags) -> None:
     shop = build_shop(site, tags, name_words)
     if shop:
         extract.shops.append(shop)
-    # A tuition centre that is tagged as a school is a shop alone; a hospital's pharmacy is both.
-    if (not shop or shop.is_closed or "building" in tags or "shop" in tags) and (
-        poi := build_poi(site, tags, name_words)
-    ):
+    # A tuition centre tagged as a school is a shop alone. A shop in a block of flats is both.
+    can_be_poi = (
+        not shop or shop.is_closed or "shop" in tags or tags.get("building") == "apartments"
+    )
+    if can_be_poi and (poi := build_poi(site, tags, name_words)):
         extract.pois.append(poi)
     if supplier := build_supplier(site, tags, name_words):
         extract.pois.append(supplier)
@@ -98,9 +94,8 @@ def get_coverage_sites(extract: Extract) -> list[Site]:
         *(poi.site for poi in extract.pois if KIND_BY_TYPE[poi.type] is not PoiKind.TRANSIT),
         *(locality.site for locality in extract.localities if locality.kind not in large_kinds),
     ]
-    return local_sites or [poi.site for poi in extract.pois] + [
-        locality.site for locality in extract.localities
-    ]
+    all_sites = (*(poi.site for poi in extract.pois), *(item.site for item in extract.localities))
+    return local_sites or list(all_sites)
 
 
 def merge_duplicates(extract: Extract) -> None:

@@ -15,6 +15,8 @@ Tags = dict[str, str]
 
 # About 0.1 m, which keeps scan responses short.
 COORDINATE_DECIMALS = 6
+# Bounds the memory that the geometries of a whole country would take.
+BATCH_SIZE = 20_000
 
 
 @dataclass(slots=True)
@@ -36,7 +38,15 @@ class SkipCounts:
 
 def iterate_features(layer: Layer, skip_counts: SkipCounts) -> Iterator[tuple[Site, Tags]]:
     """Yield the layer's objects that lie in India, and add the others to `skip_counts`."""
-    geometries = shapely.from_wkb(np.array(layer.geometries_wkb, dtype=object), on_invalid="fix")
+    for start_index in range(0, len(layer.ids), BATCH_SIZE):
+        yield from iterate_batch(layer, start_index, skip_counts)
+
+
+def iterate_batch(
+    layer: Layer, start_index: int, skip_counts: SkipCounts
+) -> Iterator[tuple[Site, Tags]]:
+    batch_wkb = np.array(layer.geometries_wkb[start_index : start_index + BATCH_SIZE], dtype=object)
+    geometries = shapely.from_wkb(batch_wkb, on_invalid="fix")
     indices = np.flatnonzero(shapely.get_num_coordinates(geometries) > 0)
     skip_counts.missing_nodes += len(geometries) - len(indices)
     geometries = geometries[indices]
@@ -46,6 +56,7 @@ def iterate_features(layer: Layer, skip_counts: SkipCounts) -> Iterator[tuple[Si
     areas_m2 = shapely.area(geometries) * METRES_PER_DEGREE**2 * np.cos(np.radians(lats))
     is_inside = is_in_india(lats, lngs)
     skip_counts.outside_india += int(np.count_nonzero(~is_inside))
+    indices += start_index
     columns = (column[is_inside].tolist() for column in (indices, lats, lngs, areas_m2, geometries))
     for index, lat, lng, area_m2, geometry in zip(*columns, strict=True):
         site = Site(layer.ids[index], lat, lng, area_m2, geometry if area_m2 > 0 else None)

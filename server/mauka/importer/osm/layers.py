@@ -99,8 +99,13 @@ def read_layer(path: Path, layer_name: str, where: str, work_directory: Path) ->
     pyogrio.set_gdal_config_options(
         {"CPL_DEBUG": "OSM", "CPL_LOG": str(log_path), "CPL_TMPDIR": str(work_directory)}
     )
-    # The fast node index needs ascending ids, which editors do not keep in the XML they save.
-    options = {"CONFIG_FILE": str(CONFIG_PATH), "USE_CUSTOM_INDEXING": path.suffix == ".pbf"}
+    options = {
+        "CONFIG_FILE": str(CONFIG_PATH),
+        # The fast node index needs ascending ids, which editors do not keep in the XML they save.
+        "USE_CUSTOM_INDEXING": path.suffix == ".pbf",
+        # Keeps the node and way indexes on disk, which saves up to 200 MB for each process.
+        "MAX_TMPFILE_SIZE": 0,
+    }
     bounds = pyogrio.read_info(path, layer=layer_name, **options)["total_bounds"]
     metadata, _, geometries, values = pyogrio.raw.read(
         path,
