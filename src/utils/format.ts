@@ -1,6 +1,6 @@
 import {
   FEET_PER_MILE,
-  METRES_PER_FOOT,
+  METRES_PER_UNIT,
   SQUARE_METRES_PER_SQUARE_FOOT,
   type UnitSystem,
 } from '@/domain/geo/units';
@@ -58,21 +58,28 @@ export function formatMoneyRange(min: number, max: number): string {
 
 export function formatDistance(distanceM: number, unitSystem: UnitSystem): string {
   const isMetric = unitSystem === 'metres';
-  const length = isMetric ? distanceM : distanceM / METRES_PER_FOOT;
+  const length = distanceM / METRES_PER_UNIT[unitSystem];
   const roundedLength = Math.round(length / 10) * 10;
   const largeUnitLength = isMetric ? 1000 : FEET_PER_MILE;
   if (roundedLength < largeUnitLength) {
-    return t(isMetric ? 'units.metres' : 'units.feet', { value: formatInteger(roundedLength) });
+    return t(`units.${unitSystem}`, { value: formatInteger(roundedLength) });
   }
   const value = Number((length / largeUnitLength).toFixed(1));
   return t(isMetric ? 'units.kilometres' : 'units.miles', { value });
+}
+
+/** Formats a length inside a shop, to one decimal: 3.5 m or 11.5 ft. */
+export function formatLength(lengthM: number, unitSystem: UnitSystem): string {
+  const value = Number((lengthM / METRES_PER_UNIT[unitSystem]).toFixed(1));
+  return t(`units.${unitSystem}`, { value });
 }
 
 export function formatArea(areaM2: number, unitSystem: UnitSystem): string {
   if (unitSystem === 'feet') {
     return t('units.squareFeet', { value: formatInteger(areaM2 / SQUARE_METRES_PER_SQUARE_FOOT) });
   }
-  return t('units.squareMetres', { value: Number(areaM2.toFixed(areaM2 < 100 ? 1 : 0)) });
+  const value = areaM2 < 100 ? Number(areaM2.toFixed(1)) : formatInteger(areaM2);
+  return t('units.squareMetres', { value });
 }
 
 /** Formats `minutes` after midnight, which may fall on the next day: 9 am, 10:30 pm. */

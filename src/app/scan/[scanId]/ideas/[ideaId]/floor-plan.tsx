@@ -1,0 +1,1 @@
+export { FloorPlanScreen as default } from '@/components/screens/FloorPlan/FloorPlanScreen';
