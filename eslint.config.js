@@ -65,6 +65,19 @@ module.exports = defineConfig([
     },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'Await fc.assert, or the test ends before its property is checked.',
+        },
+      ],
+    },
+  },
   restrictImports(['index.ts', 'src/**/*.{ts,tsx}'], []),
   restrictImports(['src/{hooks,stores}/**/*.{ts,tsx}'], UI_LAYERS),
   restrictImports(['src/{http,services}/**/*.{ts,tsx}'], STATE_LAYERS),

@@ -10,10 +10,10 @@ async function startDevelopment(): Promise<void> {
   const apiPort = await getFreePort('API_PORT', 8000);
   const appPort = await getFreePort('APP_PORT', 8081);
 
-  const { OSM_EXTRACT, POPULATION_GRID } = process.env;
+  const osmExtract = process.env.OSM_EXTRACT;
   prepareDatabase({
-    osmExtracts: OSM_EXTRACT ? [OSM_EXTRACT] : [],
-    populationGrid: POPULATION_GRID,
+    osmExtracts: osmExtract ? [osmExtract] : [],
+    populationGrid: process.env.POPULATION_GRID,
   });
 
   // A phone on the same network connects to this machine's address, so listen on all interfaces.

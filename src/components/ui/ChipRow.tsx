@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+// Inside a bottom sheet on Android, React Native's own scroll view loses its drags.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { Chip } from './Chip';
 
@@ -23,8 +24,8 @@ export function ChipRow<Value>({
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
-      className="-mx-4 grow-0"
-      contentContainerClassName="gap-2 px-4"
+      style={{ marginHorizontal: -16, flexGrow: 0 }}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
     >
       {options.map((option) => (
         <Chip

@@ -60,3 +60,5 @@ export const SECTOR_BY_CATEGORY: Record<Category, Sector> = {
   vehicle_repair: 'services',
   other: 'other',
 };
+
+export const CATEGORIES = Object.keys(SECTOR_BY_CATEGORY) as Category[];

@@ -2,9 +2,9 @@ import type { WorkingStep } from '@/components/ui/Working';
 import { FACTOR_WEIGHTS, FACTORS } from '@/domain/ideas/score';
 import type { Factor, GapWorking, Idea } from '@/domain/ideas/types';
 import { t } from '@/services/i18n';
+import { buildScoreSteps } from '@/utils/buildScoreSteps';
 import { describeCount } from '@/utils/describeReason';
 import { formatMoney } from '@/utils/format';
-import { formatPercent } from '@/utils/numbers';
 
 import { formatFactor } from './formatWorking';
 
@@ -63,17 +63,11 @@ function describeFactor(idea: Idea, factor: Factor): string {
 }
 
 export function getScoreSteps(idea: Idea): WorkingStep[] {
-  const factorSteps = FACTORS.map((factor) => {
-    const value = Math.round(idea.factors[factor]);
-    return {
-      label: t(`ideaDetail.score.factors.${factor}`),
-      value: t('ideaDetail.score.steps.points', {
-        factor: value,
-        weight: formatPercent(FACTOR_WEIGHTS[factor]),
-        points: (value * FACTOR_WEIGHTS[factor]).toFixed(1),
-      }),
-      explanation: describeFactor(idea, factor),
-    };
-  });
-  return [...factorSteps, { label: t('ideaDetail.score.steps.total'), value: String(idea.score) }];
+  const factors = FACTORS.map((factor) => ({
+    label: t(`ideaDetail.score.factors.${factor}`),
+    score: idea.factors[factor],
+    weight: FACTOR_WEIGHTS[factor],
+    explanation: describeFactor(idea, factor),
+  }));
+  return buildScoreSteps(factors, idea.score);
 }

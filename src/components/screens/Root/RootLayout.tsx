@@ -14,6 +14,7 @@ import { colorScheme } from 'nativewind';
 import { type ReactElement, useEffect } from 'react';
 
 import { useAppStartup } from '@/hooks/useAppStartup';
+import { useLoanTablesRefresh } from '@/hooks/useLoanTables';
 import { useColors, useIsDark } from '@/hooks/useTheme';
 import { useSettingsStore } from '@/stores/useSettingsStore';
 
@@ -34,6 +35,7 @@ void SplashScreen.preventAutoHideAsync();
 export function RootLayout(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isStateLoaded = useAppStartup();
+  useLoanTablesRefresh();
   const isReady = (areFontsLoaded || fontError !== null) && isStateLoaded;
   const theme = useSettingsStore((state) => state.theme);
   const isDark = useIsDark();
