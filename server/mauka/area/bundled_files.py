@@ -1,4 +1,4 @@
-"""Paths of the data files that ship with the server. See mauka/data/README.md."""
+"""Paths of the data files that ship with the server. docs/population.md gives their sources."""
 
 from pathlib import Path
 

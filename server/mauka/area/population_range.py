@@ -1,4 +1,4 @@
-"""The likely range around a population estimate. docs/population.md gives its hit rate."""
+"""The likely range around a population estimate. docs/accuracy.md gives its hit rate."""
 
 import math
 
