@@ -1,3 +1,6 @@
+import meanBy from 'lodash/meanBy';
+import round from 'lodash/round';
+
 import { CATALOGUE, type Range, type Trade } from '@/domain/ideas/catalogue';
 import type { Idea } from '@/domain/ideas/types';
 import { WALK_IN_SPREAD } from '@/domain/ideas/walkIns';
@@ -16,7 +19,11 @@ const MAIN_ROAD_RENT_FACTOR = 2;
  * The walk-ins at a brand's typical site over those at an independent's: the median over mapped
  * outlets. Without it, the good location would be counted twice.
  */
-const TYPICAL_OUTLET_SITE_FACTOR = 1;
+const TYPICAL_OUTLET_SITE_FACTOR = 1.25;
+/** An outlet of a fixed format cannot serve much more than a typical one. */
+const MAX_SITE_FACTOR = 1.5;
+
+const ROYALTY_DECIMALS = 3;
 
 /** One outlet of a brand at the scan's pin. */
 export interface BrandEconomics {
@@ -28,7 +35,7 @@ export interface BrandEconomics {
   typicalBills: number;
   /** Before power, sundries and royalty. */
   grossMargin: number;
-  /** 0 where the brand's royalty is unknown. */
+  /** The brand's royalty or, where that is unknown, its peers'. */
   royalty: number;
   inputs: MoneyInputs;
   projection: Projection;
@@ -38,13 +45,22 @@ export interface BrandEconomics {
 
 type OutletFormat = Pick<BrandEconomics, 'areaSqFt' | 'typicalBills' | 'grossMargin' | 'royalty'>;
 
+/**
+ * Returns the mean known royalty of the brands in a trade, or 0 without one. Taking an unknown
+ * royalty as none would rank the least open brands first.
+ */
+export function getPeerRoyalty(brands: readonly FranchiseBrand[], ideaId: string): number {
+  const peers = brands.filter((brand) => brand.ideaId === ideaId && brand.royalty !== null);
+  return peers.length === 0 ? 0 : round(meanBy(peers, 'royalty'), ROYALTY_DECIMALS);
+}
+
 /** Fills the figures that the brand lacks from its trade. */
-function getOutletFormat(brand: FranchiseBrand, trade: Trade): OutletFormat {
+function getOutletFormat(brand: FranchiseBrand, trade: Trade, peerRoyalty: number): OutletFormat {
   return {
     areaSqFt: brand.areaSqFt ?? getMiddle(trade.areaSqFt),
     typicalBills: brand.billsPerDay ?? getMiddle(trade.billsPerDay),
     grossMargin: brand.margin ?? trade.grossMargin,
-    royalty: brand.royalty ?? 0,
+    royalty: brand.royalty ?? peerRoyalty,
   };
 }
 
@@ -76,7 +92,7 @@ function getInputs(
 /** Returns the paying customers a day, as a range whose middle is a whole number. */
 function getBills(typicalBills: number, { working: { walkIns } }: Idea): Range {
   const siteFactor = walkIns.expected / getMiddle(walkIns.typical) / TYPICAL_OUTLET_SITE_FACTOR;
-  const billCount = Math.round(typicalBills * siteFactor);
+  const billCount = Math.round(typicalBills * Math.min(siteFactor, MAX_SITE_FACTOR));
   const spread = Math.round(billCount * WALK_IN_SPREAD);
   return { min: billCount - spread, max: billCount + spread };
 }
@@ -89,11 +105,12 @@ export function estimateEconomics(
   brand: FranchiseBrand,
   idea: Idea,
   scan: ScanResult,
+  peerRoyalty: number,
 ): BrandEconomics | null {
   const { individualsAllowed, investMin, investMax } = brand;
   if (!individualsAllowed || investMin === null || investMax === null) return null;
 
-  const format = getOutletFormat(brand, CATALOGUE[idea.id]);
+  const format = getOutletFormat(brand, CATALOGUE[idea.id], peerRoyalty);
   const inputs = getInputs(brand, format, idea, scan);
   const deposit = DEPOSIT_MONTH_COUNT * inputs.rent;
   const site = {

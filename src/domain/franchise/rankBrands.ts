@@ -6,7 +6,7 @@ import { rankIdeas } from '@/domain/ideas/rankIdeas';
 import type { Idea } from '@/domain/ideas/types';
 import type { ScanResult } from '@/domain/scan/types';
 
-import { type BrandEconomics, estimateEconomics } from './economics';
+import { type BrandEconomics, estimateEconomics, getPeerRoyalty } from './economics';
 import { checkTerritory, type Territory, type Verdict } from './territory';
 import type { FranchiseBrand, FranchiseData, QuotedRadii } from './types';
 
@@ -76,7 +76,7 @@ export function rankBrands(
   const assessments = brands.map((brand) => {
     const idea = ideas.find(({ id }) => id === brand.ideaId) ?? null;
     const territory = checkTerritory(brand, sweep, quotedRadii[brand.id]);
-    const economics = idea && estimateEconomics(brand, idea, scan);
+    const economics = idea && estimateEconomics(brand, idea, scan, getPeerRoyalty(brands, idea.id));
     const estimate = economics && scoreBrand(economics, territory.verdict);
     return { brand, idea, territory, estimate };
   });

@@ -90,6 +90,12 @@ describe('findBestSpots', () => {
     expect(spot.walkableCustomers).toBe(expected);
   });
 
+  it('prefers a small market to the middle of a campus beside it', () => {
+    const campus = buildPoi({ type: 'university', extentM: 400, ...getPosition(0, 500) });
+    const scan = buildScan({ competitors: buildMarket(PIN, 10), pois: [campus] });
+    expectSpotAt(findBestSpots(scan, CATALOGUE.print_shop)[0], PIN);
+  });
+
   it('counts the residents within 800 m on foot', () => {
     const scan = buildScan({ ...buildPopulation(10_000), competitors: buildMarket(PIN) });
     const [best] = findBestSpots(scan, PHARMACY);

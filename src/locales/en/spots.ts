@@ -32,7 +32,8 @@ export const spots = {
   groupsTitle: 'Who is within a walk',
   groupsNote: 'Those who buy most from this trade come first.',
   noGroups: 'We counted nobody within a walk of this spot.',
-  mapKey: 'The dots on the map are competitors, and the dashed ring is a walk of {{distance}}.',
+  legend: 'Competitors',
+  ringKey: 'The dashed ring on the map is a walk of {{distance}} from this spot.',
   fewer_one:
     'Only one spot is near enough to a mapped shop or landmark. A wider scan may find more.',
   fewer_other: 'Only {{count}} spots stand far enough apart here. A wider scan may find more.',

@@ -13,6 +13,7 @@ import { CATALOGUE } from '@/domain/ideas/catalogue';
 import { splitAddress } from '@/domain/scan/address';
 import { findBestSpots } from '@/domain/spots/findBestSpots';
 
+import { CompetitorLegend } from './CompetitorLegend';
 import { ScanSpotButton } from './ScanSpotButton';
 import { SpotDetails } from './SpotDetails';
 import { SpotPicker } from './SpotPicker';
@@ -36,6 +37,7 @@ function BestSpots({ scan, idea }: IdeaScreenProps): ReactElement {
       {selectedSpot ? (
         <MapSheetLayout
           map={selection.map}
+          mapOverlay={<CompetitorLegend selection={selection} />}
           sheetHeader={<SpotPicker selection={selection} />}
           bottomBar={<ScanSpotButton scan={scan} spot={selectedSpot} />}
         >

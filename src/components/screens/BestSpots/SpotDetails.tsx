@@ -33,7 +33,7 @@ export function SpotDetails({ scan, spots, spot, children }: SpotDetailsProps): 
       {children}
       <SpotEvidence scan={scan} spot={spot} />
       <Text variant="caption">
-        {t('spots.mapKey', { distance: formatDistance(WALKING_DISTANCE_M) })}
+        {t('spots.ringKey', { distance: formatDistance(WALKING_DISTANCE_M) })}
       </Text>
       <Notice icon={Footprints} message={t('spots.visit')} />
     </>

@@ -1,6 +1,4 @@
 import MapPinned from 'lucide-react-native/icons/map-pinned';
-import Maximize from 'lucide-react-native/icons/maximize';
-import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,42 +6,22 @@ import { type MapSheetHandle, MapSheetLayout } from '@/components/map/MapSheetLa
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { findBrandSites } from '@/domain/franchise/findBrandSites';
-import { SWEEP_RADIUS_M } from '@/domain/franchise/territory';
 import type { Outlet } from '@/domain/franchise/types';
-import { useFormatDistance } from '@/hooks/useFormatDistance';
 
+import { CloseUpButton } from './CloseUpButton';
 import { PaybackView } from './PaybackView';
 import { QuotedRadiusButton } from './QuotedRadiusButton';
 import { SitesView } from './SitesView';
 import { TerritoryView } from './TerritoryView';
 import type { BrandViewProps } from './types';
-import { type SweepMap, useSweepMap } from './useSweepMap';
+import { useSweepMap } from './useSweepMap';
+import { CompetitorLegend } from '../BestSpots/CompetitorLegend';
 import { ScanSpotButton } from '../BestSpots/ScanSpotButton';
 import { useSpotSelection } from '../BestSpots/useSpotSelection';
 
 const VIEWS = ['territory', 'payback', 'sites'] as const;
 
 type BrandView = (typeof VIEWS)[number];
-
-function CloseUpButton({ sweepMap, outlet }: { sweepMap: SweepMap; outlet: Outlet }): ReactElement {
-  const { t } = useTranslation();
-  const formatDistance = useFormatDistance();
-  const { isCloseUp, showOutlet } = sweepMap;
-  return (
-    <Button
-      isCompact
-      variant="secondary"
-      className="self-start rounded-full"
-      icon={isCloseUp ? Maximize : ScanSearch}
-      label={
-        isCloseUp
-          ? t('franchise.territory.zoomOut', { distance: formatDistance(SWEEP_RADIUS_M) })
-          : t('franchise.territory.zoomIn')
-      }
-      onPress={() => showOutlet(isCloseUp ? null : outlet)}
-    />
-  );
-}
 
 /** The map and sheet of one brand. A brand without an estimate has only the territory view. */
 export function BrandViews(props: BrandViewProps): ReactElement {
@@ -60,7 +38,6 @@ export function BrandViews(props: BrandViewProps): ReactElement {
     [isSitesView, scan, rankedBrand],
   );
   const selection = useSpotSelection(scan, idea?.category, sites);
-  const nearestOutlet = territory.outlets.at(0);
 
   function selectView(nextView: BrandView): void {
     setView(nextView);
@@ -96,8 +73,11 @@ export function BrandViews(props: BrandViewProps): ReactElement {
       ref={sheet}
       map={isSitesView ? { ...selection.map, circles: sweepMap.circles } : sweepMap.map}
       mapOverlay={
-        !isSitesView &&
-        nearestOutlet && <CloseUpButton sweepMap={sweepMap} outlet={nearestOutlet} />
+        isSitesView ? (
+          <CompetitorLegend selection={selection} />
+        ) : (
+          <CloseUpButton sweepMap={sweepMap} outlet={territory.outlets.at(0)} />
+        )
       }
       sheetHeader={
         estimate && (

@@ -6,7 +6,6 @@ import { MapSheetScrollView } from '@/components/map/MapSheetContent';
 import { Card } from '@/components/ui/Card';
 import { EstimatesNote } from '@/components/ui/EstimatesNote';
 import { Notice } from '@/components/ui/Notice';
-import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { WorkingDisclosure, WorkingSteps } from '@/components/ui/Working';
 import type { BrandEstimate } from '@/domain/franchise/rankBrands';
@@ -17,7 +16,7 @@ import { useSettingsStore } from '@/stores/useSettingsStore';
 import { formatArea, formatMoneyRange, formatMonth } from '@/utils/format';
 
 import { BrandScoreCard } from './BrandScoreCard';
-import { formatClaimedPayback, formatPayback } from './formatPayback';
+import { PaybackCard } from './PaybackCard';
 import { formatShare, getPaybackSteps } from './paybackSteps';
 import type { BrandViewProps } from './types';
 
@@ -81,7 +80,8 @@ function TermsCard({ brand, estimate, area }: CardProps & { brand: FranchiseBran
   const { investment } = estimate;
 
   function describeRoyalty(): string {
-    if (brand.royalty === null) return t('franchise.money.unknownRoyalty');
+    if (brand.royalty === null)
+      return t('franchise.money.unknownRoyalty', { share: formatShare(estimate.royalty) });
     return brand.royalty === 0
       ? t('franchise.money.noRoyalty')
       : t('franchise.money.salesShare', { share: formatShare(brand.royalty) });
@@ -116,36 +116,10 @@ export function PaybackView({
   const { t } = useTranslation();
   const unitSystem = useSettingsStore((state) => state.unitSystem);
   const { brand, territory } = rankedBrand;
-  const { low, middle } = estimate.projection;
   const area = formatArea(estimate.areaSqFt * SQUARE_METRES_PER_SQUARE_FOOT, unitSystem);
   return (
     <MapSheetScrollView>
-      <View className="flex-row gap-3">
-        <StatTile
-          value={formatPayback(middle.paybackMonth)}
-          label={t('franchise.payback.label')}
-          note={
-            middle.paybackMonth === null
-              ? t('franchise.payback.lossNote')
-              : t('franchise.payback.lowEnd', {
-                  payback: formatPayback(low.paybackMonth).toLowerCase(),
-                })
-          }
-        />
-        <StatTile
-          value={formatClaimedPayback(brand)}
-          label={t('franchise.payback.claimLabel')}
-          note={
-            brand.paybackMonths === null
-              ? undefined
-              : t(
-                  brand.isVerified
-                    ? 'franchise.payback.claimNote'
-                    : 'franchise.payback.unverifiedClaimNote',
-                )
-          }
-        />
-      </View>
+      <PaybackCard brand={brand} projection={estimate.projection} />
       {hasFewBusinesses(scan) && (
         <Notice tone="warning" message={t('franchise.notices.fewBusinesses')} />
       )}

@@ -7,13 +7,10 @@ import { Dialog } from '@/components/ui/Dialog';
 import { DialogActions } from '@/components/ui/DialogActions';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import {
-  METRES_PER_UNIT,
-  MIN_QUOTED_RADIUS_M,
-  parseQuotedRadius,
-} from '@/domain/franchise/quotedRadius';
+import { MIN_QUOTED_RADIUS_M, parseQuotedRadius } from '@/domain/franchise/quotedRadius';
 import type { RankedBrand } from '@/domain/franchise/rankBrands';
 import { SWEEP_RADIUS_M } from '@/domain/franchise/territory';
+import { METRES_PER_UNIT } from '@/domain/geo/units';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { setQuotedRadius } from '@/stores/useQuotedRadiusStore';
 import { useSettingsStore } from '@/stores/useSettingsStore';

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { findEntry, sortByLatestScan } from '@/domain/saved/entries';
@@ -17,25 +18,27 @@ export interface FranchiseScan {
   selectScan: (scanId: string) => void;
 }
 
-interface Choice {
-  scanId: string;
-  /** The current scan when the choice was made. Making or opening another scan ends the choice. */
-  currentScanId: string | undefined;
-}
-
-/** Loads the scan to rank brands for: the user's choice, else the current one, else the latest. */
+/**
+ * Loads the scan to rank brands for: the current one, else the latest. The user's own choice lasts
+ * until they make or open another scan.
+ */
 export function useFranchiseScan(): FranchiseScan {
+  const isFocused = useIsFocused();
   const entries = sortByLatestScan(useScanIndexStore((state) => state.entries));
   const currentScanId = useScanStore((state) => state.currentScan?.id);
-  const [choice, setChoice] = useState<Choice | null>(null);
-  if (choice && (choice.currentScanId !== currentScanId || !findEntry(entries, choice.scanId))) {
-    setChoice(null);
+  const defaultScanId = currentScanId ?? entries.at(0)?.summary.scanId ?? null;
+  const [selection, setSelection] = useState({ scanId: defaultScanId, defaultScanId });
+  const { scanId } = selection;
+
+  const isDeleted = scanId !== null && scanId !== defaultScanId && !findEntry(entries, scanId);
+  // A hidden tab waits, so that a new scan's report does not compete with a ranking nobody sees.
+  if (isFocused && (isDeleted || selection.defaultScanId !== defaultScanId)) {
+    setSelection({ scanId: defaultScanId, defaultScanId });
   }
-  const scanId = choice?.scanId ?? currentScanId ?? entries.at(0)?.summary.scanId ?? null;
   return {
     scanId,
     query: useScan(scanId),
     entries,
-    selectScan: (chosenId) => setChoice({ scanId: chosenId, currentScanId }),
+    selectScan: (selectedId) => setSelection({ scanId: selectedId, defaultScanId }),
   };
 }
