@@ -6,7 +6,7 @@ import { type FormResult, type MoneyTexts, parseMoneyForm } from '@/domain/money
 import { getSiteEstimates, projectMoney } from '@/domain/money/projection';
 import type { MoneyInputs, MoneyPlan } from '@/domain/money/types';
 import type { ScanResult } from '@/domain/scan/types';
-import { getMoneyStore, type MoneyState } from '@/stores/moneyStore';
+import type { MoneyState } from '@/stores/moneyStore';
 import { formatDecimal } from '@/utils/describeMoney';
 
 export interface MoneyForm {
@@ -15,7 +15,6 @@ export interface MoneyForm {
   errors: FormResult['errors'];
   /** Null while any field is invalid. */
   plan: MoneyPlan | null;
-  setEdits: (edits: Partial<MoneyTexts>) => void;
 }
 
 function formatInputs(inputs: MoneyInputs): MoneyTexts {
@@ -41,10 +40,6 @@ export function useMoneyForm(scan: ScanResult, idea: Idea, stored: MoneyState): 
       edits: edits ?? {},
       errors,
       plan: inputs && { site, inputs, projection: projectMoney(site, inputs) },
-      setEdits: (newEdits) =>
-        getMoneyStore(scan.id).setState(({ editsByIdea }) => ({
-          editsByIdea: { ...editsByIdea, [idea.id]: newEdits },
-        })),
     };
   }, [scan, idea, edits]);
 }

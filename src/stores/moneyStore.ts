@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { moneyFieldSchema } from '@/domain/money/fields';
+import type { IdeaId } from '@/domain/ideas/catalogue';
+import { type MoneyField, moneyFieldSchema, type MoneyTexts } from '@/domain/money/fields';
 
 import { createPersistedScanStore } from './persistedStore';
 
@@ -19,3 +20,14 @@ export const getMoneyStore = createPersistedScanStore<MoneyState>({
   schema,
   defaults: { editsByIdea: {}, stateCode: null },
 });
+
+export function setEdits(scanId: string, ideaId: IdeaId, edits: Partial<MoneyTexts>): void {
+  getMoneyStore(scanId).setState(({ editsByIdea }) => ({
+    editsByIdea: { ...editsByIdea, [ideaId]: edits },
+  }));
+}
+
+export function editField(scanId: string, ideaId: IdeaId, field: MoneyField, text: string): void {
+  const edits = getMoneyStore(scanId).getState().editsByIdea[ideaId];
+  setEdits(scanId, ideaId, { ...edits, [field]: text });
+}

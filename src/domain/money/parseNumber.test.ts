@@ -78,8 +78,8 @@ describe('parseAmount', () => {
     expect(parseAmount(text)).toEqual({ error: 'empty' });
   });
 
-  test('reads any amount in any script, grouping and currency notation', () => {
-    fc.assert(
+  test('reads any amount in any script, grouping and currency notation', async () => {
+    await fc.assert(
       fc.property(
         fc.nat(),
         fc.constantFrom(String, formatInteger, (value: number) => value.toLocaleString('en-US')),
@@ -95,8 +95,8 @@ describe('parseAmount', () => {
     );
   });
 
-  test('scales lakhs without a floating-point error', () => {
-    fc.assert(
+  test('scales lakhs without a floating-point error', async () => {
+    await fc.assert(
       fc.property(fc.nat(99_999), (thousandCount) => {
         expect(parseAmount(`${thousandCount / 100} lakh`)).toEqual({ value: thousandCount * 1000 });
       }),
@@ -104,9 +104,9 @@ describe('parseAmount', () => {
     );
   });
 
-  test('returns a finite value or an error for any text', () => {
+  test('returns a finite value or an error for any text', async () => {
     const fragment = fc.constantFrom(...'0159,. -₹kLe/%५', 'lakh', 'Rs');
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fragment })),
         (text) => {

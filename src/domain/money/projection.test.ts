@@ -68,8 +68,8 @@ test.each([
   expect(projectMoney(SITE, { ...INPUTS, ...edits }).requiredCustomers).toBe(expected);
 });
 
-test('a higher rent never raises profit or brings payback earlier', () => {
-  fc.assert(
+test('a higher rent never raises profit or brings payback earlier', async () => {
+  await fc.assert(
     fc.property(fc.nat(60_000), fc.nat(60_000), (rent, increase) => {
       const before = projectMoney(SITE, { ...INPUTS, rent }).middle;
       const after = projectMoney(SITE, { ...INPUTS, rent: rent + increase }).middle;

@@ -1,5 +1,3 @@
-import round from 'lodash/round';
-
 import { CATALOGUE, type Range } from '@/domain/ideas/catalogue';
 import type { Idea } from '@/domain/ideas/types';
 
@@ -10,9 +8,11 @@ export const PROJECTION_MONTH_COUNT = 12;
 /** The share of full revenue in each opening month; later months have all of it. */
 export const OPENING_SALES_SHARES = [0.5, 0.6, 0.7, 0.8, 0.9];
 
+const EXACT_DIGIT_COUNT = 12;
+
 /** Removes binary floating-point error, so that a later rounding agrees with decimal arithmetic. */
 function toDecimal(value: number): number {
-  return round(value, 6);
+  return Number(value.toPrecision(EXACT_DIGIT_COUNT));
 }
 
 function toRupees(amount: number): number {

@@ -7,12 +7,12 @@ import { type Html, html } from './html';
 import type { PlanPage } from './types';
 
 const MAX_SCHEME_COUNT = 5;
-/** Only the first schemes have room for their eligibility rules. */
-const MAX_DETAILED_COUNT = 2;
+/** The room on the page: a scheme takes one slot, and its eligibility rules another. */
+const SLOT_COUNT = 6;
 const MAX_RULE_COUNT = 3;
 
-function renderMatch({ scheme, fit, caveats }: LoanMatch, index: number): Html {
-  const isDetailed = index < MAX_DETAILED_COUNT && fit !== 'unlikely';
+function renderMatch({ scheme, fit, caveats }: LoanMatch, index: number, shown: LoanMatch[]): Html {
+  const isDetailed = index < SLOT_COUNT - shown.length && fit !== 'unlikely';
   const eligibility = t('pdf.loans.eligibility', {
     rules: scheme.eligibility.slice(0, MAX_RULE_COUNT).join('. '),
   });

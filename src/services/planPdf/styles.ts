@@ -61,7 +61,7 @@ th, td, .one-line { white-space: nowrap; overflow: hidden; text-overflow: ellips
 
 /* The chart takes the height that the other sections leave. */
 .cash-flow { flex: 1 0 auto; max-height: 236px; display: flex; flex-direction: column; }
-.chart { flex: 1 0 44px; position: relative; display: flex; margin: 7px 0 3px 48px; }
+.chart { flex: 1 0 32px; position: relative; display: flex; margin: 7px 0 3px 48px; }
 .chart > div { flex: 1; position: relative; }
 .bar { position: absolute; left: 16px; right: 0; border-radius: 2px; background: currentColor; }
 .bar.loss { opacity: 0.55; }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextStyle, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
@@ -55,7 +55,11 @@ function Row({ row, isBreakEven }: { row: CashFlowMonth; isBreakEven: boolean })
   );
 }
 
-export function CashFlowTable({ plan }: { plan: MoneyPlan }): ReactElement {
+export const CashFlowTable = memo(function CashFlowTable({
+  plan,
+}: {
+  plan: MoneyPlan;
+}): ReactElement {
   const { t } = useTranslation();
   const { monthly, breakEvenMonth, setupCost } = plan.projection;
   return (
@@ -89,4 +93,4 @@ export function CashFlowTable({ plan }: { plan: MoneyPlan }): ReactElement {
       </Card>
     </>
   );
-}
+});

@@ -7,10 +7,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
-import { FIELD_RULES, type FieldError, type MoneyField } from '@/domain/money/fields';
+import { CATALOGUE, type IdeaId } from '@/domain/ideas/catalogue';
+import type { MoneyField } from '@/domain/money/fields';
 import type { MoneyForm } from '@/hooks/useMoneyForm';
+import { setEdits } from '@/stores/moneyStore';
 import { showToast } from '@/stores/useToastStore';
+
+import { NumberField } from './NumberField';
 
 const FIELD_ROWS: MoneyField[][] = [
   ['rent', 'avgTicket'],
@@ -18,58 +21,22 @@ const FIELD_ROWS: MoneyField[][] = [
   ['daysOpen', 'margin'],
 ];
 
-const AFFIXES: Partial<Record<MoneyField, { prefix?: string; suffix?: string }>> = {
-  rent: { prefix: '₹' },
-  avgTicket: { prefix: '₹' },
-  salary: { prefix: '₹' },
-  margin: { suffix: '%' },
-};
-
-const MAX_TEXT_LENGTH = 40;
-
-function Field({ field, form }: { field: MoneyField; form: MoneyForm }): ReactElement {
-  const { t } = useTranslation();
-  const { min, max, decimalCount } = FIELD_RULES[field];
-  const error = form.errors[field];
-
-  function describeError(code: FieldError): string {
-    return code === 'outOfRange' || code === 'tooPrecise'
-      ? t(`money.fields.${field}.${code}`, { min, max })
-      : t(`money.errors.${code}`, { example: t(`money.fields.${field}.example`) });
-  }
-
-  return (
-    <TextField
-      className="flex-1"
-      label={t(`money.fields.${field}.label`)}
-      value={form.texts[field]}
-      error={error && describeError(error)}
-      onChangeText={(text) => form.setEdits({ ...form.edits, [field]: text })}
-      inputMode={decimalCount > 0 ? 'decimal' : 'numeric'}
-      returnKeyType="done"
-      maxLength={MAX_TEXT_LENGTH}
-      autoCorrect={false}
-      selectTextOnFocus
-      {...AFFIXES[field]}
-    />
-  );
-}
-
 interface NumbersFormProps {
+  scanId: string;
+  ideaId: IdeaId;
   form: MoneyForm;
-  isFeeBased: boolean;
 }
 
-export function NumbersForm({ form, isFeeBased }: NumbersFormProps): ReactElement {
+export function NumbersForm({ scanId, ideaId, form }: NumbersFormProps): ReactElement {
   const { t } = useTranslation();
+  const isFeeBased = CATALOGUE[ideaId].monthlyFee !== undefined;
 
   function resetEdits(): void {
-    const { edits, setEdits } = form;
-    setEdits({});
+    setEdits(scanId, ideaId, {});
     showToast({
       tone: 'info',
       message: t('money.form.wasReset'),
-      action: { label: t('money.form.undo'), onPress: () => setEdits(edits) },
+      action: { label: t('money.form.undo'), onPress: () => setEdits(scanId, ideaId, form.edits) },
     });
   }
 
@@ -79,7 +46,14 @@ export function NumbersForm({ form, isFeeBased }: NumbersFormProps): ReactElemen
       {FIELD_ROWS.map((fields) => (
         <View key={fields[0]} className="flex-row gap-3">
           {fields.map((field) => (
-            <Field key={field} field={field} form={form} />
+            <NumberField
+              key={field}
+              scanId={scanId}
+              ideaId={ideaId}
+              field={field}
+              text={form.texts[field]}
+              error={form.errors[field]}
+            />
           ))}
         </View>
       ))}

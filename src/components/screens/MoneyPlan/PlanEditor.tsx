@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,6 +34,8 @@ export function PlanEditor({ scan, idea, stored }: PlanEditorProps): ReactElemen
   const [isResultPinned, setIsResultPinned] = useState(false);
   const form = useMoneyForm(scan, idea, stored);
   const { plan } = form;
+  // The table is most of the screen's views and lies below the form, so it renders a frame later.
+  const tablePlan = useDeferredValue(plan);
   const trade = CATALOGUE[idea.id];
   const warning = getPlanWarning(idea);
   const confidence = getPlanConfidence(idea);
@@ -73,8 +75,8 @@ export function PlanEditor({ scan, idea, stored }: PlanEditorProps): ReactElemen
           <ResultCards idea={idea} confidence={confidence} plan={plan} />
           <SampleDataNotice scan={scan} />
           <CashChart monthly={plan?.projection.monthly} />
-          <NumbersForm form={form} isFeeBased={trade.monthlyFee !== undefined} />
-          {plan && <CashFlowTable plan={plan} />}
+          <NumbersForm scanId={scan.id} ideaId={idea.id} form={form} />
+          {plan && tablePlan && <CashFlowTable plan={tablePlan} />}
           <LoanSchemes
             scanId={scan.id}
             setupMax={idea.setupMax}

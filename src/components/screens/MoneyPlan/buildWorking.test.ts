@@ -35,8 +35,8 @@ const inputsArbitrary = fc.record({
   margin: hundredthsArbitrary(10_000).map((percentage) => percentage / 100),
 });
 
-test('every printed sum gives its printed result', () => {
-  fc.assert(
+test('every printed sum gives its printed result', async () => {
+  await fc.assert(
     fc.property(siteArbitrary, inputsArbitrary, (site, inputs) => {
       const sums = buildWorking({ site, inputs, projection: projectMoney(site, inputs) })
         .flatMap(({ steps }) => steps)
@@ -44,7 +44,7 @@ test('every printed sum gives its printed result', () => {
 
       expect(sums).toHaveLength(SUM_COUNT);
       for (const { value, explanation } of sums) {
-        const exact = Number(evaluateSum(explanation!).toFixed(6));
+        const exact = Number(evaluateSum(explanation!).toPrecision(12));
         const rounded = explanation!.includes('rounded up') ? Math.ceil(exact) : exact;
         expect(evaluateSum(value!)).toBe(value!.includes('₹') ? Math.round(exact) : rounded);
       }
