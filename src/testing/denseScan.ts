@@ -4,13 +4,12 @@ import round from 'lodash/round';
 import times from 'lodash/times';
 
 import type { LatLng } from '@/domain/geo/distance';
-import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
-import type { Category, Competitor, Poi, ScanResult } from '@/domain/scan/types';
+import { CATEGORIES } from '@/domain/scan/sectors';
+import type { Competitor, Poi, ScanResult } from '@/domain/scan/types';
 
 import { buildCompetitor, buildPoi, buildPopulation, buildScan, getPosition } from './scanBuilders';
 
 const RADIUS_M = 3000;
-const CATEGORIES = Object.keys(SECTOR_BY_CATEGORY) as Category[];
 const POI_TYPES = ['office', 'apartment', 'school', 'clinic', 'bus_stop'] as const;
 
 let hashCount = 0;

@@ -1,7 +1,7 @@
 export const compare = {
   title: 'Compare',
   subtitle: '{{count}} places, for any budget',
-  leaderAccent: 'scores highest',
+  leaderAccent: 'scores\u00a0highest',
   tie: 'The top scores are',
   tieAccent: 'level',
   noDemand: 'No idea can be ranked at',
@@ -16,7 +16,8 @@ export const compare = {
     competitors: 'Shops on the map',
   },
   best: { score: 'Highest', population: 'Most', competitors: 'Fewest' },
-  ideaScore: 'No. {{rank}} · {{score}}',
+  rankedIdea: '{{rank}}. {{name}}',
+  ideaScore: 'Score {{score}}',
   tooFewCustomers: 'Too few customers',
   noScore: '–',
   thinlyMapped: 'Many are not mapped',

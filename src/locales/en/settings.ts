@@ -21,12 +21,13 @@ export const settings = {
     heading: 'Data sources',
     openStreetMap: {
       title: '© OpenStreetMap contributors',
-      detail: 'Shops and places · Open Database Licence (ODbL)',
+      detail: 'Shops, places and coastlines · Open Database Licence (ODbL)',
     },
     geoNames: {
       title: 'GeoNames',
       detail: 'Towns and post offices behind the modelled population · CC BY 4.0',
     },
+    stateOutlines: { title: '@svg-maps/india', detail: 'State outlines · CC BY 4.0' },
     government: {
       title: 'Government of India',
       detail: 'Census, population projections and household spending surveys',

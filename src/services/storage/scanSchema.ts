@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
-import type { Category } from '@/domain/scan/types';
+import { CATEGORIES } from '@/domain/scan/sectors';
 
-const category = z.enum(Object.keys(SECTOR_BY_CATEGORY) as Category[]);
+const category = z.enum(CATEGORIES);
 const position = { lat: z.number(), lng: z.number() };
 
 export const radiusSchema = z.literal([500, 1000, 2000, 3000]);

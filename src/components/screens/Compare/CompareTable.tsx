@@ -30,13 +30,13 @@ function TopIdeas({ topIdeas }: Pick<ComparedLocation, 'topIdeas'>): ReactElemen
   const { t } = useTranslation();
   if (topIdeas.length === 0) return <Text variant="caption">{t('compare.tooFewCustomers')}</Text>;
   return (
-    <View className="gap-2">
+    <View className="gap-1">
       {topIdeas.map(({ id, rank, score }) => (
         <View key={id} className="min-h-[54px]">
-          <Text variant="caption">{t('compare.ideaScore', { rank, score })}</Text>
           <Text variant="label" className="text-ink" maxFontSizeMultiplier={1.15}>
-            {t(`ideaNames.${id}`)}
+            {t('compare.rankedIdea', { rank, name: t(`ideaNames.${id}`) })}
           </Text>
+          <Text variant="caption">{t('compare.ideaScore', { score })}</Text>
         </View>
       ))}
     </View>

@@ -44,9 +44,14 @@ export function Paywall({ feature, onUnlocked }: PaywallProps): ReactElement {
         {isPremium && <ActiveSubscriptionCard />}
         <BenefitList firstFeature={feature} />
         {!isPremium && (
-          <Text variant="caption" className="px-1">
-            {t('paywall.freeTier')} {t('paywall.terms')}
-          </Text>
+          <>
+            <Text variant="caption" className="px-1">
+              {t('paywall.freeTier')}
+            </Text>
+            <Text variant="caption" className="px-1">
+              {t('paywall.terms')}
+            </Text>
+          </>
         )}
       </ScreenScrollView>
       <BottomBar>

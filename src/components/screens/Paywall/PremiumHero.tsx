@@ -6,11 +6,11 @@ import Svg, { Circle, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useTheme';
 
-const DRAWING_SIZE = 176;
+const DRAWING_SIZE = 132;
 const CENTRE = DRAWING_SIZE / 2;
-const CELL_PITCH = 16;
+const CELL_PITCH = 15;
 /** The heat of a street corner, one digit per cell. */
-const HEAT_ROWS = ['0003100', '0026200', '0038420', '0490963', '0027310', '0015200', '0002000'];
+const HEAT_ROWS = ['0012400', '0135730', '1368521', '2490853', '4785310', '0532100', '0011000'];
 
 function RadarDrawing(): ReactElement {
   const colors = useColors();
@@ -18,7 +18,7 @@ function RadarDrawing(): ReactElement {
   const ring = { cx: CENTRE, cy: CENTRE, fill: 'none', stroke: colors.onInk };
   return (
     <Svg width={DRAWING_SIZE} height={DRAWING_SIZE}>
-      <Circle {...ring} r={CENTRE - 8} strokeOpacity={0.25} />
+      <Circle {...ring} r={CENTRE - 4} strokeOpacity={0.25} />
       <Circle {...ring} r={CENTRE / 2} strokeOpacity={0.35} strokeDasharray="2 4" />
       {HEAT_ROWS.flatMap((levels, row) =>
         [...levels].map((level, column) => (
@@ -42,8 +42,8 @@ function RadarDrawing(): ReactElement {
 export function PremiumHero({ title, accent }: { title: string; accent: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="min-h-[148px] justify-center gap-2 overflow-hidden rounded-3xl bg-ink py-5 pl-5 pr-32">
-      <View aria-hidden className="absolute inset-y-0 -right-8 justify-center">
+    <View className="min-h-[148px] justify-center gap-2 overflow-hidden rounded-3xl bg-ink py-5 pl-5 pr-28">
+      <View aria-hidden className="absolute inset-y-0 -right-3 justify-center">
         <RadarDrawing />
       </View>
       <Text variant="overline" className="text-onInkMuted">

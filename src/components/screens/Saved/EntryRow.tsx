@@ -14,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { getEntryLabel } from '@/domain/saved/entries';
 import type { ScanEntry } from '@/domain/saved/types';
+import { useColors } from '@/hooks/useTheme';
 
 import { EntryContent } from './EntryContent';
 import { deleteWithUndo, openStoredScan } from './savedActions';
@@ -51,6 +52,7 @@ interface EntryRowProps {
 /** Opens on a tap. Its swipe actions are shortcuts to the dialog behind the corner button. */
 export const EntryRow = memo(function EntryRow({ entry, onEdit }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwiping = useRef(false);
   const { scanId } = entry.summary;
@@ -82,6 +84,8 @@ export const EntryRow = memo(function EntryRow({ entry, onEdit }: EntryRowProps)
     <Swipeable
       ref={swipeable}
       overshootRight={false}
+      // Hides the actions behind the card's corners, and behind a pressed card.
+      childrenContainerStyle={{ backgroundColor: colors.page }}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}

@@ -27,12 +27,14 @@ const ROWS_PER_SCREEN = 4;
 function NoSavedPlaces(): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      icon={Bookmark}
-      title={t('saved.empty.title')}
-      message={t('saved.empty.message')}
-      action={{ label: t('common.goToScan'), onPress: () => router.navigate('/') }}
-    />
+    <View className="max-w-[310px] grow self-center">
+      <EmptyState
+        icon={Bookmark}
+        title={t('saved.empty.title')}
+        message={t('saved.empty.message')}
+        action={{ label: t('common.goToScan'), onPress: () => router.navigate('/') }}
+      />
+    </View>
   );
 }
 

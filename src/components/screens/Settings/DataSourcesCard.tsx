@@ -13,6 +13,7 @@ const SOURCES = [
   { name: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
   { name: 'geoNames', url: 'https://www.geonames.org' },
   { name: 'government', url: 'https://censusindia.gov.in' },
+  { name: 'stateOutlines', url: 'https://www.npmjs.com/package/@svg-maps/india' },
   { name: 'mapbox', url: 'https://www.mapbox.com/about/maps' },
 ] as const;
 

@@ -1,0 +1,105 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { NO_ENTITLEMENT, storeBilling } from '@/services/billing';
+import { seedStoredScan, seedSubscription, simulateRestart } from '@/testing/appState';
+import { pressButton } from '@/testing/pressButton';
+import { renderApp } from '@/testing/renderApp';
+import { buildScan } from '@/testing/scanBuilders';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+async function openAsSubscriber(hoursLeft: number) {
+  seedSubscription(new Date(Date.now() + hoursLeft * HOUR_MS).toISOString());
+  await simulateRestart();
+  await renderApp('/settings');
+}
+
+test('feet apply to other screens, also after a restart', async () => {
+  await seedStoredScan(buildScan({ radiusM: 500 }), 'Corner shop');
+  await renderApp('/settings');
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Feet' }));
+  await screen.unmount();
+  await simulateRestart();
+  await renderApp('/saved');
+
+  expect(await screen.findByText(/1,640 ft/)).toBeOnTheScreen();
+});
+
+test('the disclaimer and the data credits are shown', async () => {
+  await renderApp('/settings');
+
+  expect(await screen.findByText(/modelled estimates, not guarantees/)).toBeOnTheScreen();
+  expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
+});
+
+test('cancelling clear-all keeps the data', async () => {
+  await seedStoredScan(buildScan(), 'Corner shop');
+  await renderApp('/settings');
+
+  await pressButton('Clear all data');
+  await pressButton('Cancel');
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Saved' }));
+
+  expect(await screen.findByText('Corner shop')).toBeOnTheScreen();
+});
+
+test('clear-all removes every key and the live state', async () => {
+  seedSubscription();
+  await seedStoredScan(buildScan(), 'Corner shop');
+  await renderApp('/settings');
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  await pressButton('Clear all data');
+  await pressButton('Delete all');
+
+  await screen.findByText('All data cleared');
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
+  expect(screen.getByText('Free plan')).toBeOnTheScreen();
+});
+
+test('a stored subscription holds while the store is unreachable', async () => {
+  await openAsSubscriber(48);
+
+  expect(await screen.findByText(/Premium until/)).toBeOnTheScreen();
+});
+
+test('a subscription that expired while the app was closed has lapsed', async () => {
+  await openAsSubscriber(-1);
+
+  expect(await screen.findByText(/Premium ended on/)).toBeOnTheScreen();
+});
+
+test('a subscription ends at its expiry while the app is open', async () => {
+  await openAsSubscriber(2.5);
+  await act(() => jest.advanceTimersByTimeAsync(2.4 * HOUR_MS));
+  expect(screen.getByText(/Premium until/)).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTimeAsync(0.1 * HOUR_MS));
+
+  expect(screen.getByText(/Premium ended on/)).toBeOnTheScreen();
+});
+
+test('a subscription that expired in the background ends on return', async () => {
+  const addListener = jest.mocked(AppState.addEventListener).mockClear();
+  await openAsSubscriber(48);
+  await screen.findByText(/Premium until/);
+
+  jest.setSystemTime(Date.now() + 49 * HOUR_MS);
+  await act(() => addListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(screen.getByText(/Premium ended on/)).toBeOnTheScreen();
+});
+
+test('a store that reports no subscription ends the stored one', async () => {
+  seedSubscription();
+
+  await renderApp('/settings', {
+    billing: { ...storeBilling, getEntitlement: async () => NO_ENTITLEMENT },
+  });
+
+  expect(await screen.findByText('Free plan')).toBeOnTheScreen();
+});
