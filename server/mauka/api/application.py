@@ -1,6 +1,5 @@
 """Assembly of the FastAPI application."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -8,16 +7,17 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
-from mauka.api.engine import POOL_SIZE, create_api_engine
 from mauka.api.errors import OPENAPI_ERROR_RESPONSES, add_error_handlers
 from mauka.api.limits import BodyLimitMiddleware, RateLimitMiddleware
 from mauka.api.log_privacy import UnhandledErrorMiddleware, filter_uvicorn_logs
 from mauka.api.routers import franchise, health, loans, localities, scan
+from mauka.api.session_pool import SessionPool
 from mauka.area.profile import get_area_profile
 from mauka.geo import Point
 from mauka.settings import Settings
 
 ROUTERS = (scan.router, localities.router, franchise.router, loans.router, health.router)
+# Level 6 makes the densest scan 9% smaller, but takes 60% longer to compress it.
 GZIP_LEVEL = 4
 WARM_UP_PIN = Point(28.6, 77.2)
 
@@ -29,7 +29,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Reads the bundled area files now, rather than during the first scan.
     get_area_profile(WARM_UP_PIN.lat, WARM_UP_PIN.lng)
     yield
-    app.state.engine.dispose()
+    app.state.session_pool.engine.dispose()
 
 
 def create_app(settings: Settings) -> FastAPI:
@@ -40,8 +40,7 @@ def create_app(settings: Settings) -> FastAPI:
         responses=OPENAPI_ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
     )
-    app.state.engine = create_api_engine(settings.database_url)
-    app.state.connection_semaphore = asyncio.Semaphore(POOL_SIZE)
+    app.state.session_pool = SessionPool(settings.database_url)
     for router in ROUTERS:
         app.include_router(router)
     add_error_handlers(app)

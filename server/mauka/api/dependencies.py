@@ -1,19 +1,15 @@
 """Parameters and checks that the routers share."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Query, Request
-from fastapi.concurrency import run_in_threadpool
 from sqlmodel import Session
 
 from mauka.api.errors import ApiError
 from mauka.api.schemas.errors import ErrorCode
 from mauka.area.profile import AreaProfile, get_area_profile
 from mauka.geo import Point
-
-QUEUE_TIMEOUT_S = 10
 
 LATITUDE_QUERY = Query(ge=-90, le=90)
 LONGITUDE_QUERY = Query(ge=-180, le=180)
@@ -22,26 +18,8 @@ Longitude = Annotated[float, LONGITUDE_QUERY]
 
 
 async def open_session(request: Request) -> AsyncIterator[Session]:
-    """Queue for a connection in the event loop.
-
-    Requests that queued in the pool would occupy every thread, and the requests that hold the
-    connections need a thread to finish.
-    """
-    semaphore: asyncio.Semaphore = request.app.state.connection_semaphore
-    try:
-        async with asyncio.timeout(QUEUE_TIMEOUT_S):
-            await semaphore.acquire()
-    except TimeoutError:
-        message = f"No database connection became free in {QUEUE_TIMEOUT_S} s."
-        raise ApiError(ErrorCode.DATABASE_UNAVAILABLE, message) from None
-    session = Session(request.app.state.engine)
-    try:
+    async with request.app.state.session_pool.open_session() as session:
         yield session
-    finally:
-        try:
-            await run_in_threadpool(session.close)
-        finally:
-            semaphore.release()
 
 
 async def parse_optional_pin(

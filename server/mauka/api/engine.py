@@ -7,15 +7,17 @@ from typing import Any
 
 import psycopg
 from sqlalchemy import Engine, event
-from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.exc import InvalidatePoolError
 from sqlalchemy.pool import ConnectionPoolEntry
 
 from mauka.database import create_database_engine
 
+# A scan's time is mostly Python's, so more connections per process would only share one core.
 POOL_SIZE = 4
-STATEMENT_TIMEOUT_MS = 4000
+PING_TIMEOUT_S = 1.5
+STATEMENT_TIMEOUT_MS = 6000
 # The longest that a request holds a connection. Only this ends a wait on a frozen server.
-CONNECTION_DEADLINE_S = 5.0
+CONNECTION_DEADLINE_S = 8.0
 WATCHDOG_KEY = "watchdog"
 SESSION_OPTIONS = (
     f"-c statement_timeout={STATEMENT_TIMEOUT_MS} -c default_transaction_read_only=on -c jit=off"
@@ -31,24 +33,35 @@ def shut_down_socket(connection: psycopg.Connection[Any]) -> None:
         duplicate.shutdown(socket.SHUT_RDWR)
 
 
-def start_watchdog(
-    connection: psycopg.Connection[Any], entry: ConnectionPoolEntry, *_: Any
-) -> None:
-    """Start the deadline and ping. `pool_pre_ping` would ping before the deadline starts."""
-    watchdog = Timer(CONNECTION_DEADLINE_S, shut_down_socket, [connection])
+def start_watchdog(connection: psycopg.Connection[Any], timeout_s: float) -> Timer:
+    watchdog = Timer(timeout_s, shut_down_socket, [connection])
     watchdog.daemon = True
     watchdog.start()
+    return watchdog
+
+
+def ping_connection(connection: psycopg.Connection[Any]) -> None:
+    """Make the pool reconnect if `connection` is dead. Unlike `pool_pre_ping`, this times out."""
+    watchdog = start_watchdog(connection, PING_TIMEOUT_S)
     try:
-        # This also begins the request's transaction.
         connection.execute("SELECT 1")
     except psycopg.OperationalError as error:
+        raise InvalidatePoolError from error
+    finally:
         watchdog.cancel()
-        raise DisconnectionError from error
-    entry.info[WATCHDOG_KEY] = watchdog
 
 
-def stop_watchdog(_connection: object, entry: ConnectionPoolEntry) -> None:
-    if watchdog := entry.info.pop(WATCHDOG_KEY, None):
+def handle_checkout(
+    connection: psycopg.Connection[Any], entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    is_reused = WATCHDOG_KEY in entry.info
+    if is_reused:
+        ping_connection(connection)
+    entry.info[WATCHDOG_KEY] = start_watchdog(connection, CONNECTION_DEADLINE_S)
+
+
+def handle_checkin(_connection: object, entry: ConnectionPoolEntry) -> None:
+    if watchdog := entry.info.get(WATCHDOG_KEY):
         watchdog.cancel()
 
 
@@ -61,6 +74,6 @@ def create_api_engine(database_url: str) -> Engine:
         pool_size=POOL_SIZE,
         connect_args={"options": SESSION_OPTIONS},
     )
-    event.listen(engine, "checkout", start_watchdog)
-    event.listen(engine, "checkin", stop_watchdog)
+    event.listen(engine, "checkout", handle_checkout)
+    event.listen(engine, "checkin", handle_checkin)
     return engine

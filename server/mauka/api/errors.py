@@ -17,6 +17,7 @@ from mauka.scan.demographics import PopulationNotLoadedError
 
 logger = logging.getLogger(__name__)
 
+UNAVAILABLE_MESSAGE = "The database is unavailable."
 STATUS_BY_CODE = {
     ErrorCode.INVALID_REQUEST: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.OUTSIDE_INDIA: HTTPStatus.UNPROCESSABLE_ENTITY,
@@ -77,7 +78,7 @@ async def handle_database_error(_request: Request, error: DBAPIError) -> JSONRes
         raise error
     # An operational error describes the connection or the server, and quotes no parameter.
     logger.warning("The database is unavailable: %s", str(error.orig).partition("\n")[0])
-    return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable.")
+    return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, UNAVAILABLE_MESSAGE)
 
 
 async def handle_missing_population(_request: Request, _error: Exception) -> JSONResponse:
