@@ -26,7 +26,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const EARTH_RADIUS_M = METRES_PER_DEGREE / RADIANS_PER_DEGREE;
 /** The top margin leaves room for a marker that stands on the rim. */
 const FIT_MARGIN = { side: 32, top: 34, bottom: 18 };
-const MIN_FIT_DIAMETER = 80;
+const MIN_FIT_DIAMETER = 112;
 
 export function toWorldPoint({ lat, lng }: LatLng): Point {
   return {

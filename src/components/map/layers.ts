@@ -1,4 +1,5 @@
 /** The appearance and behaviour that both renderers share. */
+import clamp from 'lodash/clamp';
 import minBy from 'lodash/minBy';
 
 import { createProjection, type LatLng } from '@/domain/geo/distance';
@@ -10,6 +11,8 @@ export const WALKING_RING_DASHES = [3, 4];
 export const CIRCLE_FILL_OPACITY = 0.14;
 export const DOT_HALO_WIDTH = 0.8;
 export const SELECTED_DOT = { radius: 8, ringWidth: 3 };
+const SELECTED_DOT_DIAMETER = 2 * (SELECTED_DOT.radius + SELECTED_DOT.ringWidth);
+export const SELECTED_DOT_SIZE = { width: SELECTED_DOT_DIAMETER, height: SELECTED_DOT_DIAMETER };
 /** The share of a heat cell's width that is painted; the rest separates it from its neighbours. */
 export const HEAT_CELL_FILL_SHARE = 0.9;
 
@@ -18,6 +21,11 @@ export const HEAT_OPACITIES = [0.06, 0.16, 0.32, 0.5, 0.66, 0.8, 0.91, 1];
 
 const DIMMED_HEAT_FACTOR = 0.45;
 const DOT_TOUCH_RADIUS = 22;
+const MIN_DOT_RADIUS = 1.6;
+export const MAX_DOT_RADIUS = 5;
+/** A dot's radius as a share of the distance between evenly spread dots. */
+const DOT_RADIUS_SHARE = 0.26;
+const TYPICAL_MAP_AREA = 340 ** 2;
 /** A marker nearer to the radius label than this share of the radius would cover it. */
 const LABEL_CLEARANCE_SHARE = 0.4;
 
@@ -27,11 +35,9 @@ export function getHeatOpacity(weight: number, isDimmed = false): number {
   return isDimmed ? opacity * DIMMED_HEAT_FACTOR : opacity;
 }
 
-/** Dots shrink as more of them share the view, so that streets stay distinct. */
-export function getDotRadius(dotCount: number): number {
-  if (dotCount <= 60) return 5;
-  if (dotCount <= 400) return 3.6;
-  return dotCount <= 1500 ? 2.7 : 1.8;
+/** Dots shrink as they crowd `area`, in square points, so that streets stay distinct. */
+export function getDotRadius(dotCount: number, area = TYPICAL_MAP_AREA): number {
+  return clamp(DOT_RADIUS_SHARE * Math.sqrt(area / dotCount), MIN_DOT_RADIUS, MAX_DOT_RADIUS);
 }
 
 export function getDistinctWalkingRing({

@@ -12,10 +12,11 @@ const LINK_PATTERN = /\b(?:https?:\/\/|geo:|www\.|maps\.|goo\.gl\/|google\.[a-z.
 /** In order of precedence: a Google Maps link holds its marker and also the centre of its view. */
 const LINK_POSITION_PATTERNS = [
   new RegExp(`.*!3d(${DECIMAL})!4d(${DECIMAL})`),
-  /[?&](?:q|query|ll|destination|daddr|coordinate)=(?:loc:)?([^&#(]+)/,
+  /[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?([^&#(]+)/,
   /\/(?:place|search)\/([^/?]+)/,
+
   new RegExp(`[?&]mlat=(${DECIMAL})&mlon=(${DECIMAL})`),
-  new RegExp(String.raw`(?:@|geo:|#map=\d+/)(${DECIMAL})[,/](${DECIMAL})`),
+  new RegExp(String.raw`(?:@|geo:|[?&]ll=|#map=\d+/)(${DECIMAL})[,/](${DECIMAL})`),
 ];
 const LABEL_PATTERN = /\b(?:latitude|longitude|lat|long|lng|lon)(?![a-z])\.?/gi;
 const COORDINATE_TEXT_PATTERN = /^[\d\s.,;:=/()[\]+\-°'"NSEW]+$/;
@@ -34,6 +35,7 @@ function normaliseSymbols(text: string): string {
     .replace(/[″”“]/g, '"')
     .replace(/[−–]/g, '-')
     .replace(LABEL_PATTERN, ' ')
+    .replace(/north|south|east|west/gi, (word) => word[0])
     .replace(DECIMAL_COMMA_PATTERN, '$1.$2.$3')
     .toUpperCase();
 }

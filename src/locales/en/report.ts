@@ -22,7 +22,7 @@ export const report = {
     allSectors: 'All sectors',
     category: 'Category',
     allCategories: 'All',
-    nearestFirst: 'Nearest first',
+
     unnamed: 'Unnamed {{noun}}',
     shop: 'shop',
     hoursUnknown: 'Hours not known',

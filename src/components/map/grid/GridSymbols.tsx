@@ -7,14 +7,12 @@ import { Text } from '@/components/ui/Text';
 import { useColors } from '@/hooks/useTheme';
 
 import type { Camera } from '../camera';
-import { getRadiusLabelPosition, getSelectedDot, SELECTED_DOT } from '../layers';
+import { getRadiusLabelPosition, getSelectedDot, SELECTED_DOT, SELECTED_DOT_SIZE } from '../layers';
 import { MarkerSymbol, PIN_SIZE, RADIUS_LABEL_SIZE, RadiusLabel } from '../MapSymbols';
 import type { AreaMapProps, MapAreaName } from '../types';
 import { Anchored } from './Anchored';
 import { getNameSize } from './areaNames';
 import { GridPin } from './GridPin';
-
-const SELECTED_DOT_DIAMETER = 2 * (SELECTED_DOT.radius + SELECTED_DOT.ringWidth);
 
 interface GridSymbolsProps {
   map: AreaMapProps;
@@ -62,11 +60,7 @@ export function GridSymbols({ map, visibleAreaNames, liveCamera }: GridSymbolsPr
       )}
       {pin && <GridPin liveCamera={liveCamera} position={pin} onMove={map.onPinMove} />}
       {selectedDot && (
-        <Anchored
-          liveCamera={liveCamera}
-          position={selectedDot}
-          size={{ width: SELECTED_DOT_DIAMETER, height: SELECTED_DOT_DIAMETER }}
-        >
+        <Anchored liveCamera={liveCamera} position={selectedDot} size={SELECTED_DOT_SIZE}>
           <View
             className="flex-1 rounded-full border-ink"
             style={{

@@ -13,7 +13,7 @@ import {
   toWorldLength,
   toWorldPoint,
 } from '../camera';
-import { getRadiusLabelPosition } from '../layers';
+import { getRadiusLabelPosition, getSelectedDot, SELECTED_DOT_SIZE } from '../layers';
 import { CONTROL_SIZES } from '../MapControls';
 import { PIN_SIZE, RADIUS_LABEL_SIZE } from '../MapSymbols';
 import type { AreaMapProps, Circle, MapAreaName } from '../types';
@@ -78,12 +78,16 @@ function isCoveringAny(box: Box, positions: readonly LatLng[], camera: Camera): 
   return positions.some(({ lat, lng }) => lat < north && lat > south && lng > west && lng < east);
 }
 
-function getSymbolBoxes({ pin, markers = [], radiusCircle }: AreaMapProps, camera: Camera): Box[] {
+function getSymbolBoxes(props: AreaMapProps, camera: Camera): Box[] {
+  const { pin, markers = [], radiusCircle } = props;
+  const selectedDot = getSelectedDot(props);
   const boxes = (pin ? [pin, ...markers] : markers)
     .map((position) => getBox(camera, position, PIN_SIZE))
     .map((box) => ({ ...box, y: box.y - box.height / 2 }));
-  if (radiusCircle)
+  if (selectedDot) boxes.push(getBox(camera, selectedDot, SELECTED_DOT_SIZE));
+  if (radiusCircle) {
     boxes.push(getBox(camera, getRadiusLabelPosition(radiusCircle, markers), RADIUS_LABEL_SIZE));
+  }
   return boxes;
 }
 

@@ -68,7 +68,10 @@ export function buildDotPaths(
     if (isOnCanvas(canvas, point))
       segments.push({ color: dot.color, path: `M${point.x} ${point.y}h0.01` });
   }
-  return { radius: getDotRadius(segments.length), paths: mergeByColor(segments) };
+  return {
+    radius: getDotRadius(segments.length, canvas.width * canvas.height),
+    paths: mergeByColor(segments),
+  };
 }
 
 /** Returns a rounded square, relative to its centre. */

@@ -35,7 +35,6 @@ function ShopFilterHeader({ filter, onFilterChange }: ShopFilterProps): ReactEle
   const facts = [
     t('report.shopCount', { count: competitors.length }),
     describeRating(averageRating, 'averageRating'),
-    t('report.competitors.nearestFirst'),
   ];
   return (
     <View className="gap-1.5">

@@ -17,6 +17,10 @@ const APPEARANCES = {
   lastKnown: { tone: 'warning', icon: LocateFixed },
 } as const;
 
+export function hasLocationNotice(status: LocationStatus): status is keyof typeof APPEARANCES {
+  return status in APPEARANCES;
+}
+
 /** Android has a page for the device's location switch; iOS opens only the app's own settings. */
 function openSettings(status: 'denied' | 'servicesOff'): void {
   if (status === 'servicesOff' && Platform.OS === 'android') {
@@ -33,7 +37,7 @@ interface LocationNoticeProps {
 
 export function LocationNotice({ status, onLocate }: LocationNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  if (status === 'idle' || status === 'locating') return null;
+  if (!hasLocationNotice(status)) return null;
 
   function getAction(): { label: string; onPress: () => void } | undefined {
     if (status === 'undetermined') return { label: t('scan.location.allow'), onPress: onLocate };

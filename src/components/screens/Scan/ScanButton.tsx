@@ -44,7 +44,7 @@ export function ScanButton({
       <View className="flex-row gap-2.5">
         <Button
           label={isScanning ? t('scan.scanning') : label}
-          icon={Radar}
+          icon={children ? undefined : Radar}
           variant={variant}
           isBusy={isScanning}
           isDisabled={isOffline || isDisabled}

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AreaMap } from '@/components/map/AreaMap';
@@ -18,7 +18,7 @@ import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { useScanStore } from '@/stores/useScanStore';
 
 import { LocateButton } from './LocateButton';
-import { LocationNotice } from './LocationNotice';
+import { hasLocationNotice, LocationNotice } from './LocationNotice';
 import { PinAddress } from './PinAddress';
 import { ScanButton } from './ScanButton';
 import { SEARCH_LINK_HEIGHT, SearchLink } from './SearchLink';
@@ -26,6 +26,8 @@ import { SEARCH_LINK_HEIGHT, SearchLink } from './SearchLink';
 const SEARCH_MARGIN = 12;
 /** The map runs under the panel's rounded corners. */
 const PANEL_RADIUS = 20;
+/** In a shorter window, a location notice replaces the title so that the map keeps its room. */
+const MIN_ROOMY_WINDOW_HEIGHT = 740;
 
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +37,7 @@ export function ScanScreen(): ReactElement {
   const pin = useScanStore((state) => state.pin) ?? STARTING_PIN;
   const radiusM = useScanStore((state) => state.radiusM);
   const { status, isLocating, locate } = useDeviceLocation();
+  const isWindowShort = useWindowDimensions().height < MIN_ROOMY_WINDOW_HEIGHT;
   const [viewCentre, setViewCentre] = useState<LatLng | null>(null);
   const { data: areaNames } = useLocalities(viewCentre ?? pin);
   const request = useMemo(() => ({ ...pin, radiusM }), [pin, radiusM]);
@@ -87,7 +90,9 @@ export function ScanScreen(): ReactElement {
       >
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3">
           <View>
-            <PageTitle text={t('scan.title')} accent={t('scan.titleAccent')} />
+            {!(isWindowShort && hasLocationNotice(status)) && (
+              <PageTitle text={t('scan.title')} accent={t('scan.titleAccent')} />
+            )}
             <PinAddress pin={pin} />
           </View>
           <LocationNotice status={status} onLocate={locate} />
