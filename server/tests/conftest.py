@@ -1,4 +1,8 @@
-"""A throwaway database on the DATABASE_URL server, emptied after each test."""
+"""Shared fixtures. The database is a throwaway on the DATABASE_URL server, emptied per test."""
+
+import threading
+from functools import partial
+from http.server import HTTPServer, SimpleHTTPRequestHandler
 
 import pytest
 from fastapi.testclient import TestClient
@@ -41,3 +45,13 @@ def client(engine, database_url):
     """An API client, which sees only committed rows."""
     with TestClient(create_app(Settings(database_url=database_url))) as client:
         yield client
+
+
+@pytest.fixture
+def server_url(tmp_path):
+    """Serves `tmp_path` over HTTP."""
+    handler = partial(SimpleHTTPRequestHandler, directory=tmp_path)
+    with HTTPServer(("127.0.0.1", 0), handler) as server:
+        threading.Thread(target=server.serve_forever, daemon=True).start()
+        yield f"http://127.0.0.1:{server.server_port}"
+        server.shutdown()

@@ -9,7 +9,7 @@ from numpy.typing import NDArray
 from sqlalchemy import ARRAY, ColumnElement, Float, Select, bindparam, func
 from sqlmodel import Session, col
 
-from mauka.api.schemas.localities import Locality
+from mauka.api.schemas.localities import AddressedLocality
 from mauka.area.lookup import get_state_names
 from mauka.enums import LocalityKind
 from mauka.geo import Point, build_location
@@ -41,16 +41,19 @@ class ResolvedLocality(NamedTuple):
     state_name: str
     city_name: str | None
 
-    def to_response(self) -> Locality:
+    def to_response(self, address_prefix: str = "") -> AddressedLocality:
         row = self.row
         parent_name = self.city_name or self.state_name
-        return Locality(
+        if parent_name in ("", row.name):
+            parent_name = COUNTRY_NAME
+        return AddressedLocality(
             id=row.id,
             name=row.name,
             kind=row.kind,
-            parent_name=COUNTRY_NAME if parent_name in ("", row.name) else parent_name,
+            parent_name=parent_name,
             lat=row.lat,
             lng=row.lng,
+            address=f"{address_prefix}{row.name}, {parent_name}",
         )
 
 

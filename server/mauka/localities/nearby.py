@@ -1,12 +1,11 @@
 """The localities around a pin, and the pin's address."""
 
-from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import Select, func, union_all
 from sqlmodel import Session, col
 
-from mauka.api.schemas.localities import Locality
+from mauka.api.schemas.localities import AddressedLocality
 from mauka.enums import LocalityKind
 from mauka.geo import Point, build_box_filter, build_location
 from mauka.localities.hierarchy import ResolvedLocality, resolve_localities
@@ -24,14 +23,6 @@ TOWN_DISTANCE_M = 100_000
 DISTANCE_OFFSET_M = 400
 # A town inside a city competes as a suburb does, whatever its population.
 MAX_AREA_RADIUS_M = MIN_RADIUS_M[LocalityKind.SUBURB]
-
-
-@dataclass(frozen=True)
-class Surroundings:
-    """`localities` starts with the one that `address` names; the rest are nearest first."""
-
-    localities: list[Locality]
-    address: str | None
 
 
 def select_nearest(pin: Point, max_distance_m: int, count: int) -> Select[Any]:
@@ -71,18 +62,15 @@ def rank_for_address(locality: ResolvedLocality, distance_m: float) -> tuple[int
     return 1, (distance_m + DISTANCE_OFFSET_M) / row.radius_m
 
 
-def find_surroundings(session: Session, pin: Point) -> Surroundings:
-    """The address is None when no locality is within `TOWN_DISTANCE_M`."""
-    localities = read_nearby_localities(session, pin)
-    if not localities:
-        return Surroundings([], None)
-
-    def get_distance_m(locality: ResolvedLocality) -> float:
-        return pin.get_distance_m(locality.row.lat, locality.row.lng)
-
-    localities.sort(key=get_distance_m)
-    named = min(localities, key=lambda item: rank_for_address(item, get_distance_m(item)))
-    localities.remove(named)
-    responses = [locality.to_response() for locality in (named, *localities)]
-    prefix = "Near " if get_distance_m(named) > named.row.radius_m else ""
-    return Surroundings(responses, f"{prefix}{responses[0].name}, {responses[0].parent_name}")
+def find_nearby_localities(session: Session, pin: Point) -> list[AddressedLocality]:
+    """Return the locality that gives `pin` its address, and then the others, nearest first."""
+    entries = [
+        (locality, pin.get_distance_m(locality.row.lat, locality.row.lng))
+        for locality in read_nearby_localities(session, pin)
+    ]
+    named = min(entries, key=lambda entry: rank_for_address(*entry), default=None)
+    entries.sort(key=lambda entry: (entry is not named, entry[1]))
+    return [
+        locality.to_response("Near " if distance_m > locality.row.radius_m else "")
+        for locality, distance_m in entries
+    ]

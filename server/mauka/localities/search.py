@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, any_, case, cast, func
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlmodel import Session, col
 
-from mauka.api.schemas.localities import Locality
+from mauka.api.schemas.localities import AddressedLocality
 from mauka.area.states import load_states
 from mauka.enums import LocalityKind
 from mauka.geo import Point, build_radius_filter, build_squared_distance
@@ -148,7 +148,7 @@ def remove_repeated_labels(localities: list[ResolvedLocality]) -> list[ResolvedL
     return list(first_by_label.values())
 
 
-def search_localities(session: Session, query: str, pin: Point | None) -> list[Locality]:
+def search_localities(session: Session, query: str, pin: Point | None) -> list[AddressedLocality]:
     """Return the best matches for `query`, favouring large localities and those near `pin`."""
     query = POSTAL_CODE.sub("", query)
     if not normalise_name(query):

@@ -9,7 +9,7 @@ from sqlmodel import Session
 from mauka.api.schemas.scan import DataSources, ScanRequest, ScanResult
 from mauka.area.profile import AreaProfile
 from mauka.geo import Point
-from mauka.localities.nearby import find_surroundings
+from mauka.localities.nearby import find_nearby_localities
 from mauka.scan.coverage import find_coverage
 from mauka.scan.demographics import estimate_population
 from mauka.scan.heat import HEAT_CELL_SIZE_M, compute_heat_cells
@@ -20,14 +20,14 @@ def describe_location(session: Session, request: ScanRequest, area: AreaProfile)
     """Return the scan with its lists of places and heat cells empty."""
     lat, lng, radius_m = request.lat, request.lng, request.radius_m
     population = estimate_population(session, area, lat, lng, radius_m, BUFFER_M)
-    surroundings = find_surroundings(session, Point(lat, lng))
+    localities = find_nearby_localities(session, Point(lat, lng))
     coverage = find_coverage(session, lat, lng)
     return ScanResult(
         id=str(uuid.uuid4()),
         lat=lat,
         lng=lng,
         radius_m=radius_m,
-        address=surroundings.address or area.state.name,
+        address=localities[0].address if localities else area.state.name,
         scanned_at=datetime.now(UTC).replace(microsecond=0),
         state_code=area.state.code,
         area_tier=area.tier,
@@ -43,7 +43,7 @@ def describe_location(session: Session, request: ScanRequest, area: AreaProfile)
         population_cell_size_deg=population.cell_size_deg,
         heat_cells=[],
         heat_cell_size_m=HEAT_CELL_SIZE_M,
-        localities=surroundings.localities,
+        localities=list(localities),
         data_sources=DataSources(
             map_data_date=coverage.data_date if coverage else None,
             population_source=population.source,

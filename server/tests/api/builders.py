@@ -51,10 +51,9 @@ def fetch_scan(client, **fields):
     return client.post("/scan", json={**SCAN_BODY, **fields}).raise_for_status().json()
 
 
-def fetch_labels(client, **parameters):
-    """Return each row of GET /localities as the app shows it."""
+def fetch_addresses(client, **parameters):
     rows = client.get("/localities", params=parameters).raise_for_status().json()
-    return [f"{row['name']}, {row['parentName']}" for row in rows]
+    return [row["address"] for row in rows]
 
 
 def get_error(response):

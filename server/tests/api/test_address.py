@@ -5,7 +5,7 @@ from tests.api.builders import (
     PIN,
     build_bengaluru,
     build_locality,
-    fetch_labels,
+    fetch_addresses,
     fetch_scan,
     insert_rows,
 )
@@ -44,7 +44,7 @@ def test_address_and_first_nearby_locality_agree(client, session, expected):
     insert_rows(session, *ADDRESS_CASES[expected]())
 
     assert fetch_scan(client)["address"] == expected
-    assert fetch_labels(client, lat=PIN.lat, lng=PIN.lng)[0] == expected.removeprefix("Near ")
+    assert fetch_addresses(client, lat=PIN.lat, lng=PIN.lng)[0] == expected
 
 
 def test_address_is_the_state_when_no_locality_is_near(client):
@@ -69,7 +69,7 @@ def test_dense_neighbourhoods_leave_room_for_larger_localities(client, session):
     neighbourhoods = (build_locality(f"Block {n}", "neighbourhood", n * 10) for n in range(200))
     insert_rows(session, *neighbourhoods, build_locality("Hoskote", "town", 20_000))
 
-    assert fetch_labels(client, lat=PIN.lat, lng=PIN.lng)[-1] == "Hoskote, Karnataka"
+    assert fetch_addresses(client, lat=PIN.lat, lng=PIN.lng)[-1] == "Near Hoskote, Karnataka"
 
 
 def test_major_city_is_not_part_of_a_larger_neighbour(client, session):
@@ -81,9 +81,9 @@ def test_major_city_is_not_part_of_a_larger_neighbour(client, session):
         build_locality("Naupada", "suburb", 0, -1000, origin=thane),
     )
 
-    labels = fetch_labels(client, lat=thane.lat, lng=thane.lng)
+    addresses = fetch_addresses(client, lat=thane.lat, lng=thane.lng)
 
-    assert labels == ["Naupada, Thane", "Thane, Maharashtra", "Mumbai, Maharashtra"]
+    assert addresses == ["Naupada, Thane", "Thane, Maharashtra", "Mumbai, Maharashtra"]
 
 
 def test_city_does_not_extend_into_another_state(client, session):
@@ -95,4 +95,4 @@ def test_city_does_not_extend_into_another_state(client, session):
         build_locality("Sector 50", "suburb", origin=noida),
     )
 
-    assert fetch_labels(client, lat=noida.lat, lng=noida.lng)[0] == "Sector 50, Noida"
+    assert fetch_addresses(client, lat=noida.lat, lng=noida.lng)[0] == "Sector 50, Noida"

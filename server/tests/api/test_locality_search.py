@@ -4,7 +4,7 @@ from mauka.geo import Point
 from tests.api.builders import (
     build_bengaluru,
     build_locality,
-    fetch_labels,
+    fetch_addresses,
     get_error,
     insert_rows,
 )
@@ -31,7 +31,7 @@ def two_cities(session):
     "query", ["Bengaluru", "bangalore", "  BENGALURU ", "Bengalūru", "Banglore", "बेंगलुरु", "be"]
 )
 def test_finds_a_city_by_any_spelling(client, two_cities, query):
-    assert fetch_labels(client, query=query)[0] == "Bengaluru, Karnataka"
+    assert fetch_addresses(client, query=query)[0] == "Bengaluru, Karnataka"
 
 
 @pytest.mark.parametrize(
@@ -47,27 +47,27 @@ def test_finds_a_city_by_any_spelling(client, two_cities, query):
     ],
 )
 def test_town_or_state_after_the_name_narrows_the_search(client, two_cities, query):
-    labels = fetch_labels(client, query=query, lat=LUCKNOW.lat, lng=LUCKNOW.lng)
+    addresses = fetch_addresses(client, query=query, lat=LUCKNOW.lat, lng=LUCKNOW.lng)
 
-    assert labels[0] == "Indiranagar, Bengaluru"
-    assert "Indira Nagar, Lucknow" not in labels
+    assert addresses[0] == "Indiranagar, Bengaluru"
+    assert "Indira Nagar, Lucknow" not in addresses
 
 
 def test_ignores_punctuation_and_a_postal_code(client, two_cities):
-    assert fetch_labels(client, query="H.S.R. layout 560102,") == ["HSR Layout, Bengaluru"]
+    assert fetch_addresses(client, query="H.S.R. layout 560102,") == ["HSR Layout, Bengaluru"]
 
 
 @pytest.mark.parametrize("query", ["MG Road, Bengaluru", "mg road bangalore"])
 def test_unknown_name_falls_back_to_its_city(client, two_cities, query):
-    assert fetch_labels(client, query=query) == ["Bengaluru, Karnataka"]
+    assert fetch_addresses(client, query=query) == ["Bengaluru, Karnataka"]
 
 
 def test_larger_locality_is_first(client, two_cities):
-    assert fetch_labels(client, query="ban") == ["Bengaluru, Karnataka", "Banaswadi, Bengaluru"]
+    assert fetch_addresses(client, query="ban") == ["Bengaluru, Karnataka", "Banaswadi, Bengaluru"]
 
 
 def test_pin_orders_equal_matches(client, two_cities):
-    assert fetch_labels(client, query="indira nagar", lat=LUCKNOW.lat, lng=LUCKNOW.lng) == [
+    assert fetch_addresses(client, query="indira nagar", lat=LUCKNOW.lat, lng=LUCKNOW.lng) == [
         "Indira Nagar, Lucknow",
         "Indiranagar, Bengaluru",
         "Indiranagar 2nd Stage, Bengaluru",
@@ -78,19 +78,19 @@ def test_pin_orders_equal_matches(client, two_cities):
     "query", ["", " ", ",", "%", "_", "%nagar", "_ndiranagar", "' OR 1=1 --", "':* | !", "\\", "\0"]
 )
 def test_pattern_characters_are_not_wildcards(client, two_cities, query):
-    assert fetch_labels(client, query=query) == []
+    assert fetch_addresses(client, query=query) == []
 
 
 def test_finds_a_compound_name_by_its_second_part(client, session):
     insert_rows(session, build_locality("Hubballi-Dharwad", "city"))
 
-    assert fetch_labels(client, query="dharwad") == ["Hubballi-Dharwad, Karnataka"]
+    assert fetch_addresses(client, query="dharwad") == ["Hubballi-Dharwad, Karnataka"]
 
 
 def test_town_in_both_sources_appears_once(client, session):
     insert_rows(session, build_bengaluru(), build_bengaluru(**BUNDLED))
 
-    assert fetch_labels(client, query="bangalore") == ["Bengaluru, Karnataka"]
+    assert fetch_addresses(client, query="bangalore") == ["Bengaluru, Karnataka"]
 
 
 def test_old_name_in_one_source_finds_the_current_name_in_the_other(client, session):
@@ -100,7 +100,7 @@ def test_old_name_in_one_source_finds_the_current_name_in_the_other(client, sess
         build_locality("Mysuru", "city"),
     )
 
-    assert fetch_labels(client, query="Mahishur") == ["Mysuru, Karnataka"]
+    assert fetch_addresses(client, query="Mahishur") == ["Mysuru, Karnataka"]
 
 
 def test_alternate_name_does_not_merge_two_towns_that_both_sources_list(client, session):
@@ -111,13 +111,16 @@ def test_alternate_name_does_not_merge_two_towns_that_both_sources_list(client, 
         build_locality("New Kolar", "town", 1500),
     )
 
-    assert fetch_labels(client, query="new kolar") == ["Kolar, Karnataka", "New Kolar, Karnataka"]
+    assert fetch_addresses(client, query="new kolar") == [
+        "Kolar, Karnataka",
+        "New Kolar, Karnataka",
+    ]
 
 
 def test_distant_localities_with_one_name_stay_apart(client, session):
     insert_rows(session, *(build_locality("Hosahalli", "village", east_m) for east_m in (0, 8000)))
 
-    assert len(fetch_labels(client, query="hosahalli")) == 2
+    assert len(fetch_addresses(client, query="hosahalli")) == 2
 
 
 @pytest.mark.parametrize(
@@ -131,13 +134,13 @@ def test_invalid_parameters_are_refused(client, parameters):
 def test_unlike_name_with_the_same_consonants_is_no_match(client, session):
     insert_rows(session, build_locality("Indore", "city"))
 
-    assert fetch_labels(client, query="Andheri") == []
+    assert fetch_addresses(client, query="Andheri") == []
 
 
 def test_one_label_is_not_repeated_within_a_city(client, two_cities, session):
     insert_rows(session, build_locality("HSR Layout", "neighbourhood", 0, 9000))
 
-    assert fetch_labels(client, query="hsr") == ["HSR Layout, Bengaluru"]
+    assert fetch_addresses(client, query="hsr") == ["HSR Layout, Bengaluru"]
 
 
 def test_bundled_city_survives_an_osm_neighbourhood_of_the_same_name(client, session):
@@ -151,4 +154,4 @@ def test_bundled_city_survives_an_osm_neighbourhood_of_the_same_name(client, ses
 def test_city_named_as_its_state_is_labelled_with_the_country(client, session):
     insert_rows(session, build_locality("Delhi", "city", origin=Point(28.652, 77.231)))
 
-    assert fetch_labels(client, query="delhi") == ["Delhi, India"]
+    assert fetch_addresses(client, query="delhi") == ["Delhi, India"]

@@ -13,3 +13,9 @@ class Locality(ApiModel):
     parent_name: str = Field(description="The city of a neighbourhood, or the state of a town.")
     lat: float
     lng: float
+
+
+class AddressedLocality(Locality):
+    address: str = Field(
+        description="'Name, parent'. In a list around a pin that lies outside it, 'Near' is first."
+    )
