@@ -1,5 +1,6 @@
 """Reads GeoTIFF rasters of people per cell and resamples them onto the India grid."""
 
+import struct
 from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
@@ -43,7 +44,7 @@ def read_raster(path: Path) -> Raster:
         with tifffile.TiffFile(path) as file:
             return decode_page(file.pages.first)
     # The codecs raise RuntimeError, and tifffile raises the others, for a damaged file.
-    except (ValueError, RuntimeError, IndexError, OSError, tifffile.TiffFileError) as error:
+    except (ValueError, RuntimeError, IndexError, OSError, struct.error) as error:
         raise CommandError(f"{path.name} is not a usable population GeoTIFF: {error}") from error
 
 
