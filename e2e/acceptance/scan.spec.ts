@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createProjection, getDistanceM } from '../../src/domain/geo/distance';
 import { SECTOR_BY_CATEGORY } from '../../src/domain/scan/sectors';
 import { formatEstimate, formatInteger } from '../../src/utils/numbers';
+import { openIdeas } from '../support/ideas';
 import { allowLocation, denyLocation } from '../support/location';
 import { METRO_PIN, scanPin, submitScan, typeSearch } from '../support/scan';
 import { expect, test } from '../support/test';
@@ -124,4 +125,19 @@ test('tapping a dot on the report opens its shop', async ({ page }) => {
   await page.mouse.click(tip.x + x * pixelsPerMetre, tip.y - y * pixelsPerMetre);
 
   await expect(page.getByRole('heading', { name: shop.name })).toBeVisible();
+});
+
+test('the report is as it was left on returning from the ideas', async ({ page }) => {
+  await scanPin(page);
+  await page.getByRole('radio', { name: 'Heatmap' }).click();
+  const heading = page.getByRole('heading', { name: 'Busiest zones' });
+  await page.waitForTimeout(CAMERA_SETTLE_MS);
+  const initialBox = await heading.boundingBox();
+
+  await openIdeas(page);
+  await page.waitForTimeout(CAMERA_SETTLE_MS);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.waitForTimeout(CAMERA_SETTLE_MS);
+
+  expect(await heading.boundingBox()).toEqual(initialBox);
 });

@@ -2,8 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import round from 'lodash/round';
 
 import type { LatLng } from '@/domain/geo/distance';
-import type { Locality } from '@/domain/scan/types';
-import { getLocalities } from '@/http/localities';
+import { type AddressedLocality, getLocalities } from '@/http/localities';
 
 import { useIsOffline } from './useIsOffline';
 
@@ -11,7 +10,10 @@ import { useIsOffline } from './useIsOffline';
 const COORDINATE_DECIMALS = 3;
 
 /** Lists the localities around `position`, or those that match `query`; keeps the last list meanwhile. */
-export function useLocalities(position: LatLng, query?: string): UseQueryResult<Locality[]> {
+export function useLocalities(
+  position: LatLng,
+  query?: string,
+): UseQueryResult<AddressedLocality[]> {
   const isOffline = useIsOffline();
   const params = {
     lat: round(position.lat, COORDINATE_DECIMALS),

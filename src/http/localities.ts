@@ -1,7 +1,9 @@
 import type { LatLng } from '@/domain/geo/distance';
-import type { Locality } from '@/domain/scan/types';
 
 import { apiClient } from './client';
+import type { components } from './schema';
+
+export type AddressedLocality = components['schemas']['AddressedLocality'];
 
 export const MAX_LOCALITY_QUERY_LENGTH = 200;
 
@@ -12,7 +14,7 @@ export const MAX_LOCALITY_QUERY_LENGTH = 200;
 export async function getLocalities(
   params: LatLng & { query?: string },
   signal: AbortSignal,
-): Promise<Locality[]> {
-  const response = await apiClient.get<Locality[]>('/localities', { params, signal });
+): Promise<AddressedLocality[]> {
+  const response = await apiClient.get<AddressedLocality[]>('/localities', { params, signal });
   return response.data;
 }

@@ -4,6 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  useDeferredValue,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -37,6 +38,11 @@ interface MapSheetLayoutProps extends PropsWithChildren {
   sheetHeader?: ReactNode;
   bottomBar?: ReactNode;
   ref?: Ref<MapSheetHandle>;
+}
+
+/** Renders `children` in time slices after the map, so that the two never make one long task. */
+function Deferred({ children }: PropsWithChildren): ReactNode {
+  return useDeferredValue(children, null);
 }
 
 /** A map under a draggable sheet. The child is a `MapSheetScrollView` or a `MapSheetList`. */
@@ -91,7 +97,7 @@ export function MapSheetLayout({
           handleIndicatorStyle={{ backgroundColor: colors.handle, width: 56, height: 5 }}
         >
           {sheetHeader ? <View className="px-4 pb-3">{sheetHeader}</View> : null}
-          {children}
+          <Deferred>{children}</Deferred>
         </BottomSheet>
       </View>
       {bottomBar ? <BottomBar>{bottomBar}</BottomBar> : null}

@@ -118,8 +118,8 @@ describe('properties', () => {
       `https://maps.google.com/?q=${encodeURIComponent(`${toDms(lat)}N ${toDms(lng)}E`)}`,
   );
 
-  test('every notation of a position in India gives that position', () => {
-    fc.assert(
+  test('every notation of a position in India gives that position', async () => {
+    await fc.assert(
       fc.property(positionInIndia, formatters, (position, format) =>
         expectPosition(format(position), position),
       ),
@@ -127,13 +127,13 @@ describe('properties', () => {
     );
   });
 
-  test('no text throws or gives a position off the globe', () => {
+  test('no text throws or gives a position off the globe', async () => {
     const fragment = fc.constantFrom(
       ...`0 7 12 77 91 . , - ° ' " N E S % @ geo: https://x/?q=`.split(' '),
       ' ',
     );
     const text = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fragment }));
-    fc.assert(
+    await fc.assert(
       fc.property(text, (input) => {
         const { position } = parseCoordinates(input);
         return !position || (Math.abs(position.lat) <= 90 && Math.abs(position.lng) <= 180);

@@ -21,7 +21,7 @@ import { ReportNotices } from './ReportNotices';
 function HeatLegend(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View aria-hidden className="mt-2 flex-row items-center gap-2.5">
+    <View testID="heat-legend" aria-hidden className="mt-2 flex-row items-center gap-2.5">
       <Text variant="caption">{t('report.heatmap.quiet')}</Text>
       <View className="flex-1 flex-row gap-0.5">
         {HEAT_OPACITIES.map((opacity) => (

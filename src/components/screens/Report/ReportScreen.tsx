@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type MapSheetHandle, MapSheetLayout } from '@/components/map/MapSheetLayout';
@@ -21,7 +21,8 @@ import { ShopCard } from './ShopCard';
 import { ShopsView } from './ShopsView';
 import { REPORT_VIEWS, useReportState } from './useReportState';
 
-function Report({ scan }: { scan: ScanResult }): ReactElement {
+// Memoised because the loader renders again on every navigation.
+const Report = memo(function Report({ scan }: { scan: ScanResult }): ReactElement {
   const { t } = useTranslation();
   const formatDistance = useFormatDistance();
   const sheet = useRef<MapSheetHandle>(null);
@@ -89,7 +90,7 @@ function Report({ scan }: { scan: ScanResult }): ReactElement {
       </MapSheetLayout>
     </Screen>
   );
-}
+});
 
 export function ReportScreen(): ReactElement {
   return <ScanLoader>{(scan) => <Report key={scan.id} scan={scan} />}</ScanLoader>;

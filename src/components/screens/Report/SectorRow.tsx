@@ -31,6 +31,7 @@ export function SectorRow({ summary, maxShopCount, onPress }: SectorRowProps): R
     .map(describeCategory);
   return (
     <Pressable
+      testID="sector-row"
       role="button"
       onPress={onPress}
       className="flex-row items-center gap-3 py-2.5 active:opacity-70"

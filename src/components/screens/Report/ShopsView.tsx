@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SECTOR_STYLES } from '@/constants/sectorStyles';
-import { createProjection } from '@/domain/geo/distance';
+import { createProjection, type LatLng } from '@/domain/geo/distance';
 import type { CategorySummary, SectorSummary } from '@/domain/scan/competitorSummary';
 import type { Competitor, ScanResult } from '@/domain/scan/types';
 import { useFormatBearing } from '@/hooks/useFormatBearing';
@@ -67,6 +67,25 @@ function ShopFilterHeader({ filter, onFilterChange }: ShopFilterProps): ReactEle
   );
 }
 
+interface ShopRowProps {
+  shop: Competitor;
+  pin: LatLng;
+  onSelect: (shop: Competitor) => void;
+}
+
+// Memoised because the list renders its visible rows again with each batch that it adds.
+const ShopRow = memo(function ShopRow({ shop, pin, onSelect }: ShopRowProps): ReactElement {
+  const formatBearing = useFormatBearing();
+  return (
+    <ListRow
+      title={getShopName(shop)}
+      subtitle={`${getShopKind(shop)} · ${formatBearing(pin, shop)}`}
+      value={shop.rating === null ? undefined : describeRating(shop.rating, 'rating')}
+      onPress={() => onSelect(shop)}
+    />
+  );
+});
+
 interface ShopsViewProps extends ShopFilterProps {
   scan: ScanResult;
   onSelect: (shop: Competitor) => void;
@@ -79,7 +98,6 @@ export function ShopsView({
   onFilterChange,
   onSelect,
 }: ShopsViewProps): ReactElement {
-  const formatBearing = useFormatBearing();
   const { competitors } = filter.category ?? filter.sector;
   const shops = useMemo(
     () => sortBy(competitors, createProjection(scan).getDistanceM),
@@ -90,14 +108,7 @@ export function ShopsView({
       data={shops}
       keyExtractor={(shop) => shop.placeId}
       ListHeaderComponent={<ShopFilterHeader filter={filter} onFilterChange={onFilterChange} />}
-      renderItem={({ item: shop }) => (
-        <ListRow
-          title={getShopName(shop)}
-          subtitle={`${getShopKind(shop)} · ${formatBearing(scan, shop)}`}
-          value={shop.rating === null ? undefined : describeRating(shop.rating, 'rating')}
-          onPress={() => onSelect(shop)}
-        />
-      )}
+      renderItem={({ item }) => <ShopRow shop={item} pin={scan} onSelect={onSelect} />}
     />
   );
 }

@@ -28,7 +28,10 @@ const renderWithPosition = (result) =>
 beforeEach(() => {
   useNetInfo.mockReturnValue({ isConnected: true });
   handleScan.mockReset().mockReturnValue({ data: scan });
-  mockApi({ '/scan': handleScan, '/localities': () => ({ data: scan.localities }) });
+  mockApi({
+    '/scan': handleScan,
+    '/localities': () => ({ data: [{ ...scan.localities[0], address: scan.address }] }),
+  });
 });
 
 describe('location', () => {

@@ -6,7 +6,14 @@ import { mockApi } from '@/testing/mockApi';
 import { renderApp } from '@/testing/renderApp';
 
 const JHANSI = { lat: 25.456, lng: 78.536 };
-const locality = { id: 'g1', name: 'Jhansi', kind: 'city', parentName: 'Uttar Pradesh', ...JHANSI };
+const locality = {
+  id: 'g1',
+  name: 'Jhansi',
+  kind: 'city',
+  parentName: 'Uttar Pradesh',
+  address: 'Jhansi, Uttar Pradesh',
+  ...JHANSI,
+};
 const handleSearch = jest.fn();
 
 async function search(text) {
