@@ -1,7 +1,13 @@
 import type { MapArea, MapObject, Tags } from './osmXml';
 import { METRO_PIN } from './pins';
 import type { Random } from './random';
-import { buildStreet, scatterObjects, scatterShops, type Street } from './streets';
+import {
+  buildStreet,
+  scatterObjects,
+  type ScatterOptions,
+  scatterShops,
+  type Street,
+} from './streets';
 
 const STREETS: Street[] = [
   { from: { x: -60, y: -1500 }, to: { x: 130, y: 1400 }, shopCount: 210 },
@@ -70,7 +76,7 @@ const OUTLETS: MapObject[] = [
   { x: 670, y: -90, tags: buildOutlet('DTDC', { office: 'courier' }) },
 ];
 
-const SCATTERED_OBJECTS = [
+const SCATTERED_OBJECTS: ScatterOptions[] = [
   { count: 110, radiusM: 3000, tags: { building: 'apartments' }, suffix: 'Apartments' },
   { count: 70, radiusM: 2500, tags: { office: 'company' }, suffix: 'Software' },
   { count: 30, radiusM: 2500, tags: { amenity: 'clinic' }, suffix: 'Clinic' },

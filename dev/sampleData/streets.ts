@@ -9,6 +9,13 @@ export interface Street {
   shopCount: number;
 }
 
+export interface ScatterOptions {
+  count: number;
+  radiusM: number;
+  tags: Tags;
+  suffix: string;
+}
+
 /** Trees, rivers and the like, so that no place is named after a person. */
 const NAME_PREFIXES = (
   'Banyan,Gulmohar,Neem,Lotus,Jasmine,Marigold,Tamarind,Sandal,Mango Leaf,Peepal,Cardamom,' +
@@ -25,7 +32,7 @@ const CLOSED_SHARE = 0.025;
 const STREET_HALF_WIDTH_M = 18;
 const STOP_SPACING_M = 550;
 
-export function buildName(random: Random, suffix: string): string {
+function buildName(random: Random, suffix: string): string {
   return `${random.pickItem(NAME_PREFIXES)} ${suffix}`;
 }
 
@@ -74,10 +81,7 @@ export function scatterShops(random: Random, count: number, radiusM: number): Ma
 }
 
 /** Builds `count` objects with `tags`, whose names end in `suffix`. */
-export function scatterObjects(
-  random: Random,
-  options: { count: number; radiusM: number; tags: Tags; suffix: string },
-): MapObject[] {
+export function scatterObjects(random: Random, options: ScatterOptions): MapObject[] {
   return Array.from({ length: options.count }, () => ({
     ...random.getOffset(options.radiusM),
     tags: { ...options.tags, name: buildName(random, options.suffix) },

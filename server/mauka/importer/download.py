@@ -14,10 +14,6 @@ from mauka.errors import CommandError
 DOWNLOAD_TIMEOUT_S = 60
 
 
-class SourceError(CommandError):
-    """An import source cannot be used. The message is one line that names the cause."""
-
-
 def create_progress() -> Progress:
     """Return the progress display of an import, which is erased when the import ends."""
     description, bar, percentage, _ = Progress.get_default_columns()
@@ -48,7 +44,7 @@ def open_source(source: str, progress: Progress) -> Iterator[Path]:
     if not is_url(source):
         path = Path(source).expanduser()
         if not path.is_file():
-            raise SourceError(f"{source} is not a file.")
+            raise CommandError(f"{source} is not a file.")
         yield path
         return
     with tempfile.TemporaryDirectory(prefix="mauka-") as directory:
@@ -64,7 +60,7 @@ def download_file(url: str, output_path: Path, progress: Progress) -> None:
             output_path.open("wb") as output_file,
         ):
             if not response.is_success:
-                raise SourceError(f"Downloading {url} failed with HTTP {response.status_code}.")
+                raise CommandError(f"Downloading {url} failed with HTTP {response.status_code}.")
             byte_count = int(response.headers.get("Content-Length", 0)) or None
             task_id = progress.add_task(f"Downloading {output_path.name}", total=byte_count)
             for chunk in response.iter_bytes():
@@ -72,4 +68,4 @@ def download_file(url: str, output_path: Path, progress: Progress) -> None:
                 progress.update(task_id, completed=response.num_bytes_downloaded)
             progress.remove_task(task_id)
     except (httpx.HTTPError, httpx.InvalidURL, OSError) as error:
-        raise SourceError(f"Downloading {url} failed: {error}") from error
+        raise CommandError(f"Downloading {url} failed: {error}") from error

@@ -16,6 +16,7 @@ import pytest
         ("amenity=ice_cream|name=Naturals", "naturals_ice_cream"),
         ("amenity=pharmacy|name=Pradhan Mantri Bharatiya Janaushadhi Kendra", "jan_aushadhi"),
         ("amenity=pharmacy|name=जन औषधि केंद्र", "jan_aushadhi"),
+        ("shop=cosmetics|name=Lakmé Salon", "lakme_salon"),
         ("shop=clothes|name=Amulya Textiles", None),
         ("shop=dairy|name=Amulya Dairy", None),
         ("shop=greengrocer|name=Naturals", None),

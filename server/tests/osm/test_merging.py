@@ -78,6 +78,11 @@ def test_unnamed_campus_takes_the_name_of_its_node(read_map):
     assert (poi.name, poi.extent_m) == ("Hindu College", 113)
 
 
+def test_unnamed_hospital_beside_a_clinic_is_kept(read_map):
+    clinic = build_node("amenity=clinic|name=Smile Clinic", 70)
+    assert len(read_map(clinic, build_outline("amenity=hospital", 100)).pois) == 2
+
+
 def test_station_with_entrances_and_platforms_is_one(read_map):
     pois = read_map(
         build_node("railway=station|station=subway|name=Majestic Green Line"),

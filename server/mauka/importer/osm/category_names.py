@@ -87,6 +87,7 @@ REFINEMENTS: dict[Category, tuple[Category, ...]] = {
     Category.SUPERMARKET: (Category.SUPERMARKET, Category.GROCERY),
     Category.CLOTHES: (Category.TAILOR,),
     Category.HAIRDRESSER: (Category.BEAUTY,),
+    Category.COSMETICS: (Category.HAIRDRESSER,),
     Category.STATIONERY: (Category.STATIONERY, Category.COPYSHOP),
     Category.ELECTRONICS: (Category.MOBILE_PHONE,),
 }

@@ -86,6 +86,9 @@ def send_layer(
     warnings.simplefilter("ignore", RuntimeWarning)
     try:
         sender.send(read_layer(path, layer_name, where, work_directory))
+    except BrokenPipeError:
+        # The parent was killed, so nothing waits for the result.
+        return
     except (DataSourceError, DataLayerError, UnicodeDecodeError) as error:
         cause = str(error).partition(";")[0].rstrip(".")
         sender.send(CommandError(f"{path.name} is not a complete .osm.pbf or .osm file: {cause}."))

@@ -97,19 +97,29 @@ def merge_pois(pois: list[PoiPlace]) -> list[PoiPlace]:
 def merge_poi_group(pois: list[PoiPlace], rule: MergeRule) -> list[PoiPlace]:
     pois.sort(key=lambda poi: (-poi.headcount, -poi.site.area_m2, not poi.name, poi.site.id))
     pois = drop_nested_pois(pois)
-    # What remains are separate outlines and points, where a whole site outranks a possible part.
+    # A whole site now outranks a possible part, except that no bus stop outranks a bus station.
     pois.sort(key=lambda poi: poi.is_part and poi.type is not PoiType.BUS_STATION)
     sites = [poi.site for poi in pois]
     pairs = find_near_pairs(sites, [get_name_label(poi) for poi in pois], rule.same_name_distance_m)
     if rule.part_distance_m:
         near_pairs = find_near_pairs(sites, [None] * len(sites), rule.part_distance_m)
-        pairs += [pair for pair in near_pairs if pois[pair[1]].is_part]
+        pairs += [pair for pair in near_pairs if can_absorb(pois[pair[0]], pois[pair[1]])]
     kept_by_dropped = find_duplicates(pairs)
+    for dropped_index, kept_index in kept_by_dropped.items():
+        kept = pois[kept_index]
+        kept.headcount = max(kept.headcount, pois[dropped_index].headcount)
     return [poi for index, poi in enumerate(pois) if index not in kept_by_dropped]
+
+
+def can_absorb(poi: PoiPlace, neighbour: PoiPlace) -> bool:
+    """A hospital absorbs an unnamed hospital building next door, but a clinic does not."""
+    is_comparable = poi.type is neighbour.type or poi.headcount >= neighbour.headcount
+    return neighbour.is_part and is_comparable
 
 
 def drop_nested_pois(pois: list[PoiPlace]) -> list[PoiPlace]:
     """Drop each POI that lies inside a larger one, which takes its name if it has none."""
+    # The wholesalers inside a market stay, since each serves its own trades.
     if pois and pois[0].type is PoiType.SUPPLIER:
         return pois
     nested_indices = set()
