@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-
 import { openIdea, openIdeas } from './ideas';
 import { scanPin } from './scan';
 import { expect } from './test';

@@ -47,7 +47,7 @@ export const franchise = {
   },
   rankAndTrade: 'No. {{rank}} · {{trade}}',
   payback: {
-    label: 'Payback here',
+    label: 'Estimated payback',
     months_one: '{{count}} month',
     months_other: '{{count}} months',
     overLimit: 'Over {{years}} years',
@@ -57,7 +57,7 @@ export const franchise = {
     noClaim: 'None found',
     claimNote: 'A claimed payback is a sales pitch, not a promise.',
     unverifiedClaimNote: 'The claim is indicative, and we could not confirm it.',
-    meaning: 'to earn back what you put in, by our estimate.',
+    meaning: 'to earn back what you put in, at this spot.',
     scenarios: { middle: 'Our estimate', low: 'If sales run low' },
     lossNote: 'By our estimate, sales here do not cover the costs.',
   },

@@ -1,13 +1,12 @@
 import compact from 'lodash/compact';
 import minBy from 'lodash/minBy';
-import Blend from 'lucide-react-native/icons/blend';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MapSheetScrollView } from '@/components/map/MapSheetContent';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { getDistanceM, type LatLng } from '@/domain/geo/distance';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 
@@ -41,21 +40,15 @@ function NoSites({ scan, rankedBrand }: BrandViewProps): ReactElement {
   const { t } = useTranslation();
   const formatDistance = useFormatDistance();
   const { radiusM } = rankedBrand.territory;
-  if (radiusM === null || scan.competitors.length + scan.pois.length === 0) {
-    return (
-      <EmptyState
-        icon={MapPinOff}
-        title={t('spots.none.title')}
-        message={t('spots.none.message')}
-      />
-    );
-  }
+  const hasPlaces = scan.competitors.length + scan.pois.length > 0;
+  const reason = hasPlaces && radiusM !== null ? 'franchise.sites.allProtected' : 'spots.none';
   return (
-    <EmptyState
-      icon={Blend}
-      title={t('franchise.sites.allProtected.title')}
-      message={t('franchise.sites.allProtected.message', { radius: formatDistance(radiusM) })}
-    />
+    <View className="gap-1.5 pt-2">
+      <Text variant="heading" role="heading">
+        {t(`${reason}.title`)}
+      </Text>
+      <Text>{t(`${reason}.message`, { radius: formatDistance(radiusM ?? 0) })}</Text>
+    </View>
   );
 }
 
