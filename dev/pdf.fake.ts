@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+
 import type { PdfExporter } from '@/services/pdf';
 
 const POLL_INTERVAL_MS = 200;
@@ -14,4 +16,7 @@ export const browserPdfExporter: PdfExporter = {
       URL.revokeObjectURL(url);
     }
   },
+
+  // A tab leaves no file behind.
+  removeFiles: noop,
 };

@@ -1,13 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { CATALOGUE, type IdeaId } from '../../src/domain/ideas/catalogue';
-import type { ScanResult } from '../../src/domain/scan/types';
-import { ideaNames } from '../../src/locales/en/ideaNames';
-
 import { startAsSubscriber } from './billing';
 import { openIdea, openIdeas } from './ideas';
 import { patchScans, scanPin } from './scan';
 import { expect } from './test';
+import { CATALOGUE, type IdeaId } from '../../src/domain/ideas/catalogue';
+import type { ScanResult } from '../../src/domain/scan/types';
+import { ideaNames } from '../../src/locales/en/ideaNames';
 
 export const isLoanTablesUrl = (url: URL) => url.pathname === '/loan-tables';
 

@@ -1,24 +1,9 @@
+import { normaliseText } from '@/domain/text/normaliseText';
+
 /** `ambiguous` text has two readings, as "1,5" (1.5 or 15) and "15.000" (15 or 15,000) do. */
 export type ParseError = 'empty' | 'notANumber' | 'ambiguous';
 
 export type ParseResult = { value: number; error?: never } | { value?: never; error: ParseError };
-
-/** The code point of zero in each script that Indian keyboards produce. */
-const ZERO_CODE_POINTS = [
-  0x0660, // Arabic-Indic
-  0x06f0, // Urdu
-  0x0966, // Devanagari
-  0x09e6, // Bengali and Assamese
-  0x0a66, // Gurmukhi
-  0x0ae6, // Gujarati
-  0x0b66, // Odia
-  0x0be6, // Tamil
-  0x0c66, // Telugu
-  0x0ce6, // Kannada
-  0x0d66, // Malayalam
-  0x1c50, // Ol Chiki
-  0xabf0, // Meetei Mayek
-];
 
 /** The power of ten that each word after an amount stands for, in NFKC form. */
 const UNIT_EXPONENTS: readonly [RegExp, number][] = [
@@ -31,30 +16,12 @@ const UNIT_EXPONENTS: readonly [RegExp, number][] = [
 const CURRENCY = '(?:₹|rupees?|rs|inr|रुपये|रुपए|रु|रू)\\.?';
 const CURRENCY_PREFIX = new RegExp(`^(-?) ?${CURRENCY} ?`);
 const CURRENCY_SUFFIX = new RegExp(` ?(?:${CURRENCY})? ?(?:/[-=]?)?(?: ?only)?$`);
-const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
 const NUMERAL = /^(-?) ?([\d, ]*)(?:\.(\d*))?$/;
 const UNGROUPED_DIGITS = /^\d*$/;
 const INDIAN_GROUPS = /^[1-9]\d?([, ]\d\d)*[, ]\d{3}$/;
 const WESTERN_GROUPS = /^[1-9]\d{0,2}([, ]\d{3})+$/;
 const DOT_AS_GROUP_SEPARATOR = /\.\d{3}$/;
-
-function toAsciiDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-  return zero === undefined ? character : String(codePoint - zero);
-}
-
-function normaliseText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(/[^ -~]/g, toAsciiDigit)
-    .replace(/[−–—]/g, '-')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
-}
 
 function parseNumeral(numeral: string, exponent: number): ParseResult {
   const match = NUMERAL.exec(numeral);

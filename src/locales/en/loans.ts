@@ -5,7 +5,7 @@ export const loans = {
   intro: 'Matched to {{amount}}, the top of your setup range.',
   state: 'Which state do you live in?',
   stateHint: 'The state you live in',
-  noStateSchemes: 'No state scheme on our list fits',
+  noStateSchemes: 'No state scheme matches',
   states,
   changeState: 'Change',
   band: 'For {{min}} to {{max}}',

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { IdeaId } from '@/domain/ideas/catalogue';
-import { resetAppState, seedScan, seedSubscription, simulateRestart } from '@/testing/appState';
+import { seedScan, seedSubscription, simulateRestart } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan } from '@/testing/scanBuilders';
@@ -18,8 +18,7 @@ async function openChecklist(ideaId: IdeaId) {
   await screen.findByText('Steps done');
 }
 
-beforeEach(async () => {
-  await resetAppState();
+beforeEach(() => {
   mockApi({});
 });
 

@@ -8,9 +8,9 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { findSuppliers } from '@/domain/checklist/suppliers';
 import { splitAddress } from '@/domain/scan/address';
 
-import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
 import { StepList } from './StepList';
 import { SupplierList } from './SupplierList';
+import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
 
 type ChecklistView = 'steps' | 'suppliers';
 

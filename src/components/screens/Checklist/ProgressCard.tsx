@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import type { Step } from '@/domain/checklist/steps';
 import type { IdeaId } from '@/domain/ideas/catalogue';
 
-import { IdeaIconTile } from '../Ideas/IdeaIconTile';
 import { describeStep } from './describeStep';
+import { IdeaIconTile } from '../Ideas/IdeaIconTile';
 
 interface ProgressCardProps {
   ideaId: IdeaId;

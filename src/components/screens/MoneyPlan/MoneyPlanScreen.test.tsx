@@ -6,13 +6,7 @@ import { Linking } from 'react-native';
 import type { IdeaId } from '@/domain/ideas/catalogue';
 import type { ScanResult } from '@/domain/scan/types';
 import { useLoanTablesStore } from '@/stores/useLoanTablesStore';
-import {
-  resetAppState,
-  seedScan,
-  seedStoredScan,
-  seedSubscription,
-  simulateRestart,
-} from '@/testing/appState';
+import { seedScan, seedStoredScan, seedSubscription, simulateRestart } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
 import { LOAN_TABLES } from '@/testing/planBuilders';
 import { renderApp } from '@/testing/renderApp';
@@ -46,8 +40,7 @@ function typeInto(label: string, text: string) {
   return fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-beforeEach(async () => {
-  await resetAppState();
+beforeEach(() => {
   setConnected(true);
   serveLoanTables();
 });

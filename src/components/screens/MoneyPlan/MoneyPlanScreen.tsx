@@ -9,8 +9,8 @@ import { splitAddress } from '@/domain/scan/address';
 import { usePersistedState } from '@/hooks/usePersistedState';
 import { getMoneyStore } from '@/stores/moneyStore';
 
-import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
 import { PlanEditor } from './PlanEditor';
+import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
 
 function MoneyPlan({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();

@@ -13,7 +13,6 @@ import { useLoanTables } from '@/hooks/useLoanTables';
 import { useMoneyForm } from '@/hooks/useMoneyForm';
 import type { MoneyState } from '@/stores/moneyStore';
 
-import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
 import { CashChart } from './CashChart';
 import { CashFlowTable } from './CashFlowTable';
 import { ExportBar } from './ExportBar';
@@ -21,6 +20,7 @@ import { LoanSchemes } from './LoanSchemes';
 import { NumbersForm } from './NumbersForm';
 import { PinnedResult } from './PinnedResult';
 import { ResultCards } from './ResultCards';
+import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
 
 /** The scroll offset at which the profit figure starts to leave the screen. */
 const PIN_RESULT_OFFSET = 56;

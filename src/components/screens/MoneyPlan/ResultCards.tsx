@@ -11,9 +11,9 @@ import type { MoneyPlan, Projection } from '@/domain/money/types';
 import { describeBreakEven } from '@/utils/describeMoney';
 import { formatMoneyRange } from '@/utils/format';
 
-import { ConfidenceBadge } from '../Ideas/ConfidenceBadge';
 import { CustomersNeeded } from './CustomersNeeded';
 import { ProfitRange } from './ProfitRange';
+import { ConfidenceBadge } from '../Ideas/ConfidenceBadge';
 
 // Longer figures are set smaller, so that the cards keep their height while the user types.
 const MAX_LARGE_PROFIT_LENGTH = 15;

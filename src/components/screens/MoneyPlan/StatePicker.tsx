@@ -36,7 +36,11 @@ export function StatePicker({
         leading={<IconTile icon={MapPin} />}
         title={getStateName(stateCode)}
         subtitle={t(hasStateSchemes ? 'loans.stateHint' : 'loans.noStateSchemes')}
-        value={t('loans.changeState')}
+        trailing={
+          <Text variant="strong" className="underline">
+            {t('loans.changeState')}
+          </Text>
+        }
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={t('loans.state')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
