@@ -15,9 +15,9 @@ from mauka.database import create_database_engine
 # A scan's time is mostly Python's, so more connections per process would only share one core.
 POOL_SIZE = 4
 PING_TIMEOUT_S = 1.5
-STATEMENT_TIMEOUT_MS = 6000
+STATEMENT_TIMEOUT_MS = 4000
 # The longest that a request holds a connection. Only this ends a wait on a frozen server.
-CONNECTION_DEADLINE_S = 8.0
+CONNECTION_DEADLINE_S = 5.0
 WATCHDOG_KEY = "watchdog"
 SESSION_OPTIONS = (
     f"-c statement_timeout={STATEMENT_TIMEOUT_MS} -c default_transaction_read_only=on -c jit=off"
