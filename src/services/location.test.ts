@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
 
 import { deviceLocation, POSITION_TIMEOUT_MS } from './location';
 
@@ -9,11 +10,17 @@ jest.mock('expo-location', () => ({
   getLastKnownPositionAsync: jest.fn(),
 }));
 
+jest.mock('react-native', () => ({
+  Platform: {},
+  Linking: { openSettings: jest.fn(), sendIntent: jest.fn() },
+}));
+
 const location = { coords: { latitude: 25.456, longitude: 78.536, accuracy: 12 } };
 const found = { status: 'found', position: { lat: 25.456, lng: 78.536 }, accuracyM: 12 };
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
 });
@@ -44,4 +51,16 @@ test('reports that location services are off', async () => {
   Location.hasServicesEnabledAsync.mockResolvedValue(false);
 
   expect(await deviceLocation.getPosition()).toEqual({ status: 'servicesOff' });
+});
+
+test.each([
+  ['android', 'services', 'sendIntent'],
+  ['android', 'permission', 'openSettings'],
+  ['ios', 'services', 'openSettings'],
+])('on %s the %s settings open through %s', async (platform, page, method) => {
+  Platform.OS = platform;
+
+  await deviceLocation.openSettings(page);
+
+  expect(Linking[method]).toHaveBeenCalledTimes(1);
 });

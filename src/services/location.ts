@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
 
 import type { LatLng } from '@/domain/geo/distance';
 
@@ -8,12 +9,16 @@ export type PositionResult =
   | { status: 'found'; position: LatLng; accuracyM: number | null; isLastKnown: boolean }
   | { status: 'servicesOff' | 'unavailable' };
 
+type SettingsPage = 'permission' | 'services';
+
 export interface LocationService {
   /** Reads the permission without prompting. */
   getPermission: () => Promise<LocationPermission>;
   requestPermission: () => Promise<LocationPermission>;
   /** Settles within `POSITION_TIMEOUT_MS`, plus the time to read the last known position. */
   getPosition: () => Promise<PositionResult>;
+  /** Opens the system settings for the app's permission, or for the device's location switch. */
+  openSettings: (page: SettingsPage) => Promise<void>;
 }
 
 export const POSITION_TIMEOUT_MS = 10_000;
@@ -44,8 +49,16 @@ async function getPosition(): Promise<PositionResult> {
   };
 }
 
+/** iOS lets an app open only its own page. */
+function openSettings(page: SettingsPage): Promise<void> {
+  return page === 'services' && Platform.OS === 'android'
+    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+    : Linking.openSettings();
+}
+
 export const deviceLocation: LocationService = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
   getPosition,
+  openSettings,
 };

@@ -6,6 +6,7 @@ export function createFakeLocation(overrides: Partial<LocationService> = {}): Lo
     getPermission: async () => 'undetermined',
     requestPermission: async () => 'denied',
     getPosition: async () => ({ status: 'unavailable' }),
+    openSettings: async () => {},
     ...overrides,
   };
 }

@@ -78,7 +78,7 @@ export function MapControls({
   return (
     <View pointerEvents="box-none" className="absolute inset-x-0" style={padding}>
       <View pointerEvents="none" className="absolute bottom-1.5 left-3 px-1 py-0.5">
-        <View className="absolute inset-0 rounded-md bg-mapGround opacity-70" />
+        <View className="absolute inset-0 rounded-md bg-mapGround opacity-80" />
         {metresPerPoint !== null && <ScaleBar metresPerPoint={metresPerPoint} />}
         <Text allowFontScaling={false} className={CAPTION_CLASSES}>
           {t('map.credit')}

@@ -26,6 +26,8 @@ export const MAX_DOT_RADIUS = 5;
 /** A dot's radius as a share of the distance between evenly spread dots. */
 const DOT_RADIUS_SHARE = 0.26;
 const TYPICAL_MAP_AREA = 340 ** 2;
+/** Shops cluster along streets, so a larger canvas gives them no more room than this. */
+const MAX_DOT_AREA = 2 * TYPICAL_MAP_AREA;
 /** A marker nearer to the radius label than this share of the radius would cover it. */
 const LABEL_CLEARANCE_SHARE = 0.4;
 
@@ -37,7 +39,8 @@ export function getHeatOpacity(weight: number, isDimmed = false): number {
 
 /** Dots shrink as they crowd `area`, in square points, so that streets stay distinct. */
 export function getDotRadius(dotCount: number, area = TYPICAL_MAP_AREA): number {
-  return clamp(DOT_RADIUS_SHARE * Math.sqrt(area / dotCount), MIN_DOT_RADIUS, MAX_DOT_RADIUS);
+  const spacing = Math.sqrt(Math.min(area, MAX_DOT_AREA) / dotCount);
+  return clamp(DOT_RADIUS_SHARE * spacing, MIN_DOT_RADIUS, MAX_DOT_RADIUS);
 }
 
 export function getDistinctWalkingRing({

@@ -1,6 +1,7 @@
 import inRange from 'lodash/inRange';
 
 import type { LatLng } from './distance';
+import { normaliseText } from '../text/normaliseText';
 
 export type ParsedCoordinates =
   | { status: 'valid'; position: LatLng }
@@ -18,7 +19,7 @@ const LINK_POSITION_PATTERNS = [
   new RegExp(`[?&]mlat=(${DECIMAL})&mlon=(${DECIMAL})`),
   new RegExp(String.raw`(?:@|geo:|[?&]ll=|#map=\d+/)(${DECIMAL})[,/](${DECIMAL})`),
 ];
-const LABEL_PATTERN = /\b(?:latitude|longitude|lat|long|lng|lon)(?![a-z])\.?/gi;
+const LABEL_PATTERN = /\b(?:latitude|longitude|lat|long|lng|lon)(?![a-z])\.?/g;
 const COORDINATE_TEXT_PATTERN = /^[\d\s.,;:=/()[\]+\-°'"NSEW]+$/;
 const DECIMAL_COMMA_PATTERN = /^([^\d.]*\d+),(\d+[^\d.]+\d+),(\d+[^\d.]*)$/;
 const NUMBER_PATTERN = new RegExp(String.raw`(${DECIMAL})\s*(°?)`, 'g');
@@ -28,14 +29,11 @@ const MAX_LATITUDE = 85;
 const INDIA = { south: 6, north: 38, west: 68, east: 98 };
 
 function normaliseSymbols(text: string): string {
-  return text
-    .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')
-    .replace(/[º˚]/g, '°')
-    .replace(/[′’‘]/g, "'")
-    .replace(/[″”“]/g, '"')
-    .replace(/[−–]/g, '-')
+  // These come first, because Unicode normalisation turns º into a letter and ″ into two primes.
+  const withPlainSymbols = text.replace(/[º˚]/g, '°').replace(/[′’‘]/g, "'").replace(/[″”“]/g, '"');
+  return normaliseText(withPlainSymbols)
     .replace(LABEL_PATTERN, ' ')
-    .replace(/north|south|east|west/gi, (word) => word[0])
+    .replace(/north|south|east|west/g, (word) => word[0])
     .replace(DECIMAL_COMMA_PATTERN, '$1.$2.$3')
     .toUpperCase();
 }

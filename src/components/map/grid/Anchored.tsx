@@ -27,10 +27,11 @@ export function Anchored({
   isTouchable = false,
   children,
 }: AnchoredProps): ReactElement {
-  const worldPoint = toWorldPoint(position);
+  // Reanimated restarts a style whenever a captured value changes identity, so it captures numbers.
+  const { x, y } = toWorldPoint(position);
   const transformStyle = useAnimatedStyle(() => {
-    const { x, y } = toScreenPoint(liveCamera.get(), draggedPoint?.get() ?? worldPoint);
-    return { transform: [{ translateX: x }, { translateY: y }] };
+    const offset = toScreenPoint(liveCamera.get(), draggedPoint?.get() ?? { x, y });
+    return { transform: [{ translateX: offset.x }, { translateY: offset.y }] };
   });
   const layoutStyle: ViewStyle = {
     ...size,

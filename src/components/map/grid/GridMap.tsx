@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { getMetresPerPoint, NO_PADDING } from '../camera';
@@ -52,13 +52,7 @@ export function GridMap(props: AreaMapProps): ReactElement {
         </View>
       )}
       <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={label}
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-        />
+        <View accessible role="img" aria-label={label} collapsable={false} style={{ flex: 1 }} />
       </GestureDetector>
       <View
         pointerEvents="box-none"

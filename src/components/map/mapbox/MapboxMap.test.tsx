@@ -59,7 +59,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   queryClient.clear();
   // The library addresses its native views by handle, and Jest's renderer has none.
-  jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+  jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
   useNetInfo.mockReturnValue({ isConnected: true });
   jest.spyOn(axios, 'get').mockResolvedValue({ data: buildStyle('US') });
 });

@@ -72,8 +72,8 @@ export function useReportState(
 
   function selectDot(id: string | null): void {
     const tappedShop = shops.find(({ placeId }) => placeId === id);
-    if (tappedShop) selectOnMap({ view: 'competitors', filter, closeUp, shop: tappedShop });
-    else setSelection({ ...selection, shop: undefined });
+    setSelection({ ...selection, shop: tappedShop });
+    if (tappedShop) sheet.current?.showMap();
   }
 
   const selectFilter = (nextFilter: ShopFilter | null): void =>
@@ -111,6 +111,7 @@ export function useReportState(
   const map = {
     label: t('report.mapLabel'),
     focus: zoneFocus ?? closeUp ?? scan,
+    focusKey: view,
     pin: scan,
     radiusCircle: scan,
     walkingRing,

@@ -2,10 +2,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import type { LocationStatus } from '@/hooks/useDeviceLocation';
+import { useServices } from '@/hooks/useServices';
 
 const APPEARANCES = {
   undetermined: { tone: 'neutral', icon: LocateFixed },
@@ -21,15 +21,6 @@ export function hasLocationNotice(status: LocationStatus): status is keyof typeo
   return status in APPEARANCES;
 }
 
-/** Android has a page for the device's location switch; iOS opens only the app's own settings. */
-function openSettings(status: 'denied' | 'servicesOff'): void {
-  if (status === 'servicesOff' && Platform.OS === 'android') {
-    void Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
-  } else {
-    void Linking.openSettings();
-  }
-}
-
 interface LocationNoticeProps {
   status: LocationStatus;
   onLocate: () => void;
@@ -37,13 +28,17 @@ interface LocationNoticeProps {
 
 export function LocationNotice({ status, onLocate }: LocationNoticeProps): ReactElement | null {
   const { t } = useTranslation();
+  const { location } = useServices();
   if (!hasLocationNotice(status)) return null;
 
   function getAction(): { label: string; onPress: () => void } | undefined {
     if (status === 'undetermined') return { label: t('scan.location.allow'), onPress: onLocate };
     if (status === 'unavailable') return { label: t('common.retry'), onPress: onLocate };
     if (status !== 'denied' && status !== 'servicesOff') return undefined;
-    return { label: t('scan.location.openSettings'), onPress: () => openSettings(status) };
+    return {
+      label: t('scan.location.openSettings'),
+      onPress: () => void location.openSettings(status === 'denied' ? 'permission' : 'services'),
+    };
   }
 
   return (

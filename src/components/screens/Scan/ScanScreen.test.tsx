@@ -1,7 +1,7 @@
 import { useNetInfo } from '@react-native-community/netinfo';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 
 import { useScanStore } from '@/stores/useScanStore';
 import { createFakeLocation } from '@/testing/fakeLocation';
@@ -50,13 +50,14 @@ describe('location', () => {
   });
 
   test('a refusal is explained, with a way to the system settings', async () => {
-    await renderWithLocation();
+    const openSettings = jest.fn();
+    await renderWithLocation({ openSettings });
 
     await press('Use my location');
     await press('Settings');
 
     expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
-    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(openSettings).toHaveBeenCalledWith('permission');
   });
 
   test('a permission granted in the system settings takes effect on return', async () => {
