@@ -15,6 +15,10 @@ from sqlmodel import create_engine
 ALEMBIC_INI_PATH = Path(__file__).parents[1] / "alembic.ini"
 MAINTENANCE_DATABASE = "postgres"
 CONNECT_TIMEOUT_S = 3
+TERMINATE_OWN_SESSIONS = text("""
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = :name AND usename = current_user
+""")
 
 
 def create_database_engine(database_url: str, **options: Any) -> Engine:
@@ -61,7 +65,9 @@ def create_temporary_database(server_url: str) -> Iterator[str]:
         yield url
     finally:
         with connect_to_maintenance_database(engine.url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+            # WITH (FORCE) would also signal autovacuum, which only a superuser may do.
+            connection.execute(TERMINATE_OWN_SESSIONS, {"name": name})
+            connection.exec_driver_sql(f"DROP DATABASE {name}")
 
 
 def upgrade_schema(engine: Engine) -> None:

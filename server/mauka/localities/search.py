@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from typing import Any
 
-from sqlalchemy import ColumnElement, any_, case, cast, func
+from sqlalchemy import ColumnElement, any_, case, cast, func, or_
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlmodel import Session, col
 
@@ -29,7 +29,7 @@ ALTERNATE_PREFIX_FACTOR = 0.5
 NEARBY_FACTOR = 2.5
 NEARBY_RADIUS_M = 40_000
 
-POSTAL_CODE = re.compile(r"\b\d{6}\b")
+POSTAL_CODE_OR_COUNTRY = re.compile(r"\b\d{6}\b|,\s*india\s*$", re.IGNORECASE)
 MAX_QUALIFIER_COUNT = 3
 MAX_QUALIFIER_WORD_COUNT = 2
 MAX_QUALIFIER_TOWN_COUNT = 3
@@ -95,12 +95,11 @@ def find_rows_near_town(
     session: Session, name: str, qualifier: str, pin: Point | None
 ) -> list[LocalityRow]:
     towns = find_rows(session, qualifier, pin, MAX_QUALIFIER_TOWN_COUNT)
-    for town in towns:
-        centre = Point(town.lat, town.lng)
-        is_nearby = build_radius_filter(LocalityRecord, centre, NEARBY_RADIUS_M)
-        if rows := find_rows(session, name, centre, MAX_ROW_COUNT, is_nearby):
-            return rows
-    return []
+    if not towns:
+        return []
+    centres = [Point(town.lat, town.lng) for town in towns]
+    filters = (build_radius_filter(LocalityRecord, centre, NEARBY_RADIUS_M) for centre in centres)
+    return find_rows(session, name, centres[0], MAX_ROW_COUNT, or_(*filters))
 
 
 def find_qualified_rows(
@@ -110,6 +109,14 @@ def find_qualified_rows(
     return find_rows_in_state(session, name, qualifier, pin) or find_rows_near_town(
         session, name, qualifier, pin
     )
+
+
+def find_city_by_whole_name(session: Session, name: str) -> list[LocalityRow]:
+    key = normalise_name(name)
+    if not key:
+        return []
+    is_match = match_lexemes(f"'{key}'") & (col(LocalityRecord.kind) == LocalityKind.CITY)
+    return read_rows(session, select_rows().where(is_match).order_by(RADIUS_M.desc()).limit(1))
 
 
 def split_trailing_words(name: str) -> list[tuple[str, str]]:
@@ -135,8 +142,7 @@ def find_candidate_rows(
     for qualifier in qualifiers:
         yield find_rows(session, qualifier, pin, MAX_ROW_COUNT)
     for _, tail in splits:
-        towns = find_rows(session, tail, pin, 1, col(LocalityRecord.kind) == LocalityKind.CITY)
-        yield [town for town in towns if normalise_name(tail) in town.search_keys]
+        yield find_city_by_whole_name(session, tail)
 
 
 def remove_repeated_labels(localities: list[ResolvedLocality]) -> list[ResolvedLocality]:
@@ -150,7 +156,7 @@ def remove_repeated_labels(localities: list[ResolvedLocality]) -> list[ResolvedL
 
 def search_localities(session: Session, query: str, pin: Point | None) -> list[AddressedLocality]:
     """Return the best matches for `query`, favouring large localities and those near `pin`."""
-    query = POSTAL_CODE.sub("", query)
+    query = POSTAL_CODE_OR_COUNTRY.sub("", query)
     if not normalise_name(query):
         return []
     rows = next(filter(None, find_candidate_rows(session, query, pin)), [])

@@ -1,3 +1,4 @@
+import asyncio
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -5,6 +6,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import delete, text
 
 from mauka.api import engine as api_engine
+from mauka.api import session_pool
 from mauka.api.application import create_app
 from mauka.scan import places
 from mauka.settings import Settings
@@ -47,7 +49,8 @@ def terminate_other_connections(session):
     session.exec(
         text("""
             SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-            WHERE datname = current_database() AND pid <> pg_backend_pid()
+            WHERE datname = current_database() AND usename = current_user
+                AND pid <> pg_backend_pid()
         """)
     )
 
@@ -124,3 +127,10 @@ def test_more_requests_than_threads_and_connections_all_succeed(client):
         responses = executor.map(lambda _: client.get("/health"), range(60))
 
     assert {response.status_code for response in responses} == {200}
+
+
+def test_request_that_queues_too_long_gives_503(client, monkeypatch):
+    monkeypatch.setattr(session_pool, "QUEUE_TIMEOUT_S", 0.01)
+    client.app.state.session_pool.semaphore = asyncio.Semaphore(0)
+
+    assert get_error(client.get("/health")) == UNAVAILABLE

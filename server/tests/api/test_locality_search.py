@@ -155,3 +155,9 @@ def test_city_named_as_its_state_is_labelled_with_the_country(client, session):
     insert_rows(session, build_locality("Delhi", "city", origin=Point(28.652, 77.231)))
 
     assert fetch_addresses(client, query="delhi") == ["Delhi, India"]
+
+
+def test_country_after_the_name_is_not_read_as_a_locality(client, two_cities, session):
+    insert_rows(session, build_locality("India Colony", "neighbourhood", origin=LUCKNOW))
+
+    assert "Indiranagar, Bengaluru" in fetch_addresses(client, query="Indiranagar, India")
