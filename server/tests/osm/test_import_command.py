@@ -1,7 +1,3 @@
-import threading
-from functools import partial
-from http.server import HTTPServer, SimpleHTTPRequestHandler
-
 import pytest
 from typer.testing import CliRunner
 
@@ -22,16 +18,6 @@ def run_import(engine, monkeypatch):
         return CliRunner().invoke(app, command, catch_exceptions=False).output
 
     return invoke_command
-
-
-@pytest.fixture
-def server_url(tmp_path):
-    """Serves the directory that `write_map` writes to."""
-    handler = partial(SimpleHTTPRequestHandler, directory=tmp_path)
-    with HTTPServer(("127.0.0.1", 0), handler) as server:
-        threading.Thread(target=server.serve_forever, daemon=True).start()
-        yield f"http://127.0.0.1:{server.server_port}"
-        server.shutdown()
 
 
 def test_summary_gives_the_date_and_the_counts(run_import, write_map):
