@@ -1,6 +1,5 @@
-import noop from 'lodash/noop';
-
 import type { PdfExporter } from '@/services/pdf';
+import noop from 'lodash/noop';
 
 const POLL_INTERVAL_MS = 200;
 
