@@ -23,6 +23,12 @@ test('five spots', async ({ page }) => {
   await takeTallScreenshot(page, 'spots-working', 2300);
 });
 
+test('a wide scan', async ({ page }) => {
+  await tapBestSpots(page, '3 km');
+  await expect(getSpotMarkers(page)).toHaveCount(5);
+  await takeScreenshot(page, 'spots-wide-scan');
+});
+
 test('fewer spots, with long names', async ({ page }) => {
   const name = 'Sri Venkateswara General Stores and Wholesale Provision Merchants';
   await patchScans(page, (scan) => ({

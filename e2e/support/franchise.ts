@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openIdea, openIdeas } from './ideas';
-import { scanPin } from './scan';
+import { METRO_PIN, scanPin } from './scan';
 import { expect } from './test';
 import type { OutletSweep } from '../../src/domain/franchise/types';
 
@@ -13,8 +13,8 @@ export const getHeading = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });
 
 /** Scans the metro pin, opens the first idea and taps Best spots. */
-export async function tapBestSpots(page: Page) {
-  await scanPin(page);
+export async function tapBestSpots(page: Page, radiusLabel?: string) {
+  await scanPin(page, METRO_PIN, radiusLabel);
   await openIdeas(page);
   await openIdea(page);
   await page.getByRole('button', { name: /Best spots/ }).click();

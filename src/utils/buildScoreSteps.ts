@@ -20,9 +20,10 @@ export function buildScoreSteps(
   const factorSteps = factors.map(({ label, score, weight, explanation }) => ({
     label,
     value: t('ideaDetail.score.steps.points', {
-      factor: Math.round(score),
+      // Whole sub-scores can add up to a different total.
+      factor: Number(score.toFixed(1)),
       weight: formatPercent(weight),
-      points: (Math.round(score) * weight).toFixed(1),
+      points: (score * weight).toFixed(1),
     }),
     explanation,
   }));

@@ -96,6 +96,19 @@ describe('findBestSpots', () => {
     expectSpotAt(findBestSpots(scan, CATALOGUE.print_shop)[0], PIN);
   });
 
+  it('offers no spot beside a lone school when the scan has a market', () => {
+    const scan = buildScan({
+      competitors: buildMarket(EAST),
+      pois: [buildPoi({ type: 'school', ...WEST })],
+    });
+    expect(findBestSpots(scan, PHARMACY).filter(({ activity }) => activity === 0)).toEqual([]);
+  });
+
+  it('offers a spot beside a hospital when no shop is mapped', () => {
+    const scan = buildScan({ pois: [buildPoi({ type: 'hospital', ...WEST })] });
+    expectSpotAt(findBestSpots(scan, PHARMACY)[0], WEST);
+  });
+
   it('counts the residents within 800 m on foot', () => {
     const scan = buildScan({ ...buildPopulation(10_000), competitors: buildMarket(PIN) });
     const [best] = findBestSpots(scan, PHARMACY);

@@ -1,4 +1,5 @@
 import KDBush from 'kdbush';
+import maxBy from 'lodash/maxBy';
 
 import { createProjection, type LatLng, type Offset } from '@/domain/geo/distance';
 import type { Trade } from '@/domain/ideas/catalogue';
@@ -19,6 +20,9 @@ export const WALKING_RADIUS_M = WALKING_DISTANCE_M / DETOUR_FACTOR;
 
 const HEADCOUNT_PER_BUSINESS = 300;
 const MAX_POI_ACTIVITY = 3;
+/** About five shops within the activity radius. */
+const STREET_ACTIVITY = 2.5;
+const STREET_SHARE_OF_BUSIEST = 0.25;
 // Queries return few points, so leaves smaller than the default of 64 are faster.
 const INDEX_NODE_SIZE = 8;
 
@@ -79,6 +83,17 @@ export function createGrid(radiusM: number): Site[] {
   return sites;
 }
 
+/**
+ * Keeps the sites on a shopping street or, in a thinly mapped scan, the nearest thing to one. A
+ * lane without shops would otherwise score well just for having no competitor.
+ */
+export function selectStreetSites(grid: readonly Site[]): Site[] {
+  const sites = grid.filter((site) => site.isNearPlace);
+  const maxActivity = maxBy(sites, (site) => site.activity)?.activity ?? 0;
+  const minActivity = Math.min(STREET_ACTIVITY, STREET_SHARE_OF_BUSIEST * maxActivity);
+  return sites.filter((site) => site.activity >= minActivity);
+}
+
 // The sites are indexed, not the places, because each POI has a search radius of its own.
 function createSiteSearch(pin: LatLng, sites: Site[]): SiteSearch {
   const { toOffset } = createProjection(pin);
@@ -121,7 +136,7 @@ function addCustomers(search: SiteSearch, poi: Poi, customers: number): void {
   });
 }
 
-/** Measures every grid point in the scan radius that is near a mapped business or POI. */
+/** Measures every grid point in the scan radius that could hold a shop. */
 export function measureSites(scan: ScanResult, trade: Trade): Site[] {
   const shops = scan.competitors.concat(scan.bufferCompetitors);
   const pois = scan.pois.concat(scan.bufferPois);
@@ -131,7 +146,7 @@ export function measureSites(scan: ScanResult, trade: Trade): Site[] {
   for (const shop of shops) addActivity(searchGrid, shop, 1);
   for (const poi of pois) addActivity(searchGrid, poi, getPoiActivity(poi));
 
-  const sites = grid.filter((site) => site.isNearPlace);
+  const sites = selectStreetSites(grid);
   const searchSites = createSiteSearch(scan, sites);
   const countResidents = createResidentCounter(scan);
   for (const site of sites) {

@@ -34,8 +34,7 @@ export const spots = {
   noGroups: 'We counted nobody within a walk of this spot.',
   legend: 'Competitors',
   ringKey: 'The dashed ring on the map is a walk of {{distance}} from this spot.',
-  fewer_one:
-    'Only one spot is near enough to a mapped shop or landmark. A wider scan may find more.',
+  fewer_one: 'Only one spot stands out on the map here. A wider scan may find more.',
   fewer_other: 'Only {{count}} spots stand far enough apart here. A wider scan may find more.',
   fewBusinesses: 'Few businesses are mapped here, so these spots are a rough guide.',
   visit: 'We do not know which shops are vacant. Walk the street and ask around.',

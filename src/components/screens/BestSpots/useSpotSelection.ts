@@ -1,12 +1,16 @@
+import meanBy from 'lodash/meanBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AreaMapProps, MapDot } from '@/components/map/types';
+import type { AreaMapProps, Circle, MapDot } from '@/components/map/types';
 import { SECTOR_STYLES } from '@/constants/sectorStyles';
+import { getDistanceM } from '@/domain/geo/distance';
 import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
 import type { Category, ScanResult } from '@/domain/scan/types';
 import type { SpotCandidate } from '@/domain/spots/findBestSpots';
 import { WALKING_RADIUS_M } from '@/domain/spots/sites';
+
+const MIN_FOCUS_RADIUS_M = 1000;
 
 export interface SpotSelection {
   spots: SpotCandidate[];
@@ -24,6 +28,15 @@ function getCompetitorDots(scan: ScanResult, category: Category): MapDot[] {
     .map(({ placeId, lat, lng }) => ({ id: placeId, lat, lng, color }));
 }
 
+/** Frames the spots of a wide scan more closely, so that their markers do not pile up. */
+function getFocus(scan: ScanResult, spots: SpotCandidate[]): Circle {
+  if (spots.length === 0 || scan.radiusM <= MIN_FOCUS_RADIUS_M) return scan;
+  const centre = { lat: meanBy(spots, 'lat'), lng: meanBy(spots, 'lng') };
+  const reaches = spots.map((spot) => getDistanceM(centre, spot) + WALKING_RADIUS_M);
+  const radiusM = Math.max(MIN_FOCUS_RADIUS_M, ...reaches);
+  return radiusM < scan.radiusM ? { ...centre, radiusM } : scan;
+}
+
 /** Holds the selected spot, and builds the map that shows `spots` among the shops of `category`. */
 export function useSpotSelection(
   scan: ScanResult,
@@ -35,6 +48,7 @@ export function useSpotSelection(
   const selectedSpot = spots.find(({ rank }) => rank === selectedRank) ?? spots.at(0);
   const layers = useMemo(
     () => ({
+      focus: getFocus(scan, spots),
       heat: { cells: scan.heatCells, cellSizeM: scan.heatCellSizeM, isDimmed: true },
       dots: category && getCompetitorDots(scan, category),
       markers: spots.map(({ lat, lng, rank, score }) => ({
@@ -53,7 +67,6 @@ export function useSpotSelection(
     map: {
       ...layers,
       label: t('spots.mapLabel'),
-      focus: scan,
       radiusCircle: scan,
       walkingRing: selectedSpot && { ...selectedSpot, radiusM: WALKING_RADIUS_M },
       selectedMarkerRank: selectedSpot?.rank,
