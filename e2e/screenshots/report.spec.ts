@@ -27,6 +27,7 @@ test('a dense area', async ({ page }) => {
   await openFoodSector(page);
   await takeScreenshot(page, 'report-sector');
   await page.getByRole('radio', { name: /^Cafés/ }).click();
+  await expect(page.getByRole('radio', { name: /^Cafés/ })).toBeChecked();
   await openFirstShop(page);
   await takeScreenshot(page, 'report-shop');
   await page.getByRole('button', { name: 'Close' }).click();

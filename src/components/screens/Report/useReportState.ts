@@ -17,6 +17,7 @@ export const REPORT_VIEWS = ['competitors', 'people', 'heatmap'] as const;
 type ReportView = (typeof REPORT_VIEWS)[number];
 
 const CLOSE_UP_RADIUS_M = 300;
+const NO_SHOP = { shop: undefined, closeUp: undefined };
 
 interface Selection {
   view: ReportView;
@@ -59,8 +60,13 @@ export function useReportState(
     [scan],
   );
 
-  function selectOnMap(nextSelection: Selection): void {
-    setSelection(nextSelection);
+  // The sheet's rows render late, so a tap on one must merge into the latest selection.
+  function updateSelection(changes: Partial<Selection>): void {
+    setSelection((current) => ({ ...current, ...changes }));
+  }
+
+  function selectOnMap(changes: Partial<Selection>): void {
+    updateSelection(changes);
     sheet.current?.showMap();
   }
 
@@ -71,23 +77,17 @@ export function useReportState(
   }
 
   function selectDot(id: string | null): void {
-    const tappedShop = shops.find(({ placeId }) => placeId === id);
-    setSelection({ ...selection, shop: tappedShop });
-    if (tappedShop) sheet.current?.showMap();
+    if (id === null) updateSelection({ shop: undefined });
+    else selectOnMap({ shop: shops.find(({ placeId }) => placeId === id) });
   }
 
   const selectFilter = (nextFilter: ShopFilter | null): void =>
-    selectOnMap({ view, filter: nextFilter });
-  const closeShop = (): void => setSelection({ view, filter });
+    selectOnMap({ ...NO_SHOP, filter: nextFilter });
+  const closeShop = (): void => updateSelection(NO_SHOP);
   const selectZone = (rank: number): void =>
-    selectOnMap({ view, zoneRank: rank === zoneRank ? undefined : rank });
+    selectOnMap({ zoneRank: rank === zoneRank ? undefined : rank });
   const zoomToShop = (nextShop: Competitor): void =>
-    selectOnMap({
-      view,
-      filter,
-      shop: nextShop,
-      closeUp: { lat: nextShop.lat, lng: nextShop.lng, radiusM: CLOSE_UP_RADIUS_M },
-    });
+    selectOnMap({ shop: nextShop, closeUp: { ...nextShop, radiusM: CLOSE_UP_RADIUS_M } });
 
   const clearFilter = filter ? (): void => selectFilter(null) : null;
   useBackHandler(shop ? closeShop : clearFilter);
