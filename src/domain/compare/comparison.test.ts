@@ -6,7 +6,7 @@ import {
   buildScan,
 } from '@/testing/scanBuilders';
 
-import { flagFewestCompetitors, flagHighest, measureLocation } from './comparison';
+import { flagFewestCompetitors, flagHighest, flagMostPeople, measureLocation } from './comparison';
 
 const measureWithShops = (count: number) =>
   measureLocation(buildScan({ competitors: buildCompetitors(count) }));
@@ -59,4 +59,15 @@ test('the fewest competitors are flagged among well-mapped locations', () => {
 
 test('an unmapped town never wins on competitors', () => {
   expect(flagFewestCompetitors([900, 4].map(measureWithShops))).toEqual([false, false]);
+});
+
+test('a partly mapped location does not win on competitors against a well-mapped one', () => {
+  expect(flagFewestCompetitors([900, 300].map(measureWithShops))).toEqual([false, false]);
+});
+
+test('across different radii, people are compared by density', () => {
+  const wideScan = buildScan({ radiusM: 3000, ...buildPopulation(8000, 3000) });
+  const denseScan = buildScan(buildPopulation(20_000));
+
+  expect(flagMostPeople([wideScan, denseScan].map(measureLocation))).toEqual([false, true]);
 });

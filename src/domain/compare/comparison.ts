@@ -1,6 +1,6 @@
 import { hasRealDemand, rankIdeas } from '@/domain/ideas/rankIdeas';
 import type { Idea } from '@/domain/ideas/types';
-import { getMappingLevel } from '@/domain/scan/mappingLevel';
+import { getMappingLevel, type MappingLevel } from '@/domain/scan/mappingLevel';
 import type { ScanResult } from '@/domain/scan/types';
 
 export const MIN_COMPARED_LOCATIONS = 2;
@@ -12,7 +12,7 @@ export interface ComparedLocation {
   /** Empty where the location has no real demand. */
   topIdeas: Idea[];
   bestScore: number | null;
-  isThinlyMapped: boolean;
+  mappingLevel: MappingLevel;
 }
 
 export function measureLocation(scan: ScanResult): ComparedLocation {
@@ -22,7 +22,7 @@ export function measureLocation(scan: ScanResult): ComparedLocation {
     scan,
     topIdeas,
     bestScore: topIdeas.at(0)?.score ?? null,
-    isThinlyMapped: ['few', 'thin'].includes(getMappingLevel(scan)),
+    mappingLevel: getMappingLevel(scan),
   };
 }
 
@@ -33,12 +33,29 @@ export function flagHighest(values: readonly (number | null)[]): boolean[] {
   return values.map((value) => !areAllEqual && value === highest);
 }
 
-/** Flags the fewest competitors, or none when a thin map makes the counts incomparable. */
-export function flagFewestCompetitors(locations: readonly ComparedLocation[]): boolean[] {
-  if (locations.some(({ isThinlyMapped }) => isThinlyMapped)) return locations.map(() => false);
-  return flagHighest(locations.map(({ scan }) => -scan.competitors.length));
-}
-
 export function haveDifferentRadii(locations: readonly ComparedLocation[]): boolean {
   return new Set(locations.map(({ scan }) => scan.radiusM)).size > 1;
+}
+
+/** Flags the most people or, across different radii, the highest density. */
+export function flagMostPeople(locations: readonly ComparedLocation[]): boolean[] {
+  const measure = haveDifferentRadii(locations) ? 'densityPerKm2' : 'population';
+  // Estimates that print alike, with two significant digits, are a tie.
+  return flagHighest(
+    locations.map(({ scan }) => Number(scan.demographics[measure].toPrecision(2))),
+  );
+}
+
+/** True when the radii are equal and the map is about as complete at every location. */
+function areShopCountsComparable(locations: readonly ComparedLocation[]): boolean {
+  return (
+    !haveDifferentRadii(locations) &&
+    locations.every(({ mappingLevel }) => mappingLevel === locations[0].mappingLevel) &&
+    ['good', 'partial'].includes(locations[0].mappingLevel)
+  );
+}
+
+export function flagFewestCompetitors(locations: readonly ComparedLocation[]): boolean[] {
+  if (!areShopCountsComparable(locations)) return locations.map(() => false);
+  return flagHighest(locations.map(({ scan }) => -scan.competitors.length));
 }

@@ -15,14 +15,13 @@ export const compare = {
     population: 'People living here',
     competitors: 'Shops on the map',
   },
-  best: { score: 'Highest', population: 'Most', competitors: 'Fewest' },
+  best: { score: 'Highest', population: 'Most', density: 'Densest', competitors: 'Fewest' },
   rankedIdea: '{{rank}}. {{name}}',
   ideaScore: 'Score {{score}}',
   tooFewCustomers: 'Too few customers',
   noScore: '–',
-  thinlyMapped: 'Many are not mapped',
-  thinlyMappedNote:
-    'No place is marked for the fewest shops, because a thin map is not the same as little competition.',
+  competitorsNote:
+    'Fewer shops on the map may only mean that fewer have been mapped. Walk each street.',
   unavailable: {
     title: 'These places cannot be compared',
     selection: 'Pick two or three of your saved places first.',

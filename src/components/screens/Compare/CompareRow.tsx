@@ -16,10 +16,11 @@ interface CompareRowProps {
   title: string;
   cells: CompareCell[];
   bestLabel?: string;
+  note?: string;
 }
 
 /** One measure, with a cell per location. The best cell is tinted and named. */
-export function CompareRow({ title, cells, bestLabel }: CompareRowProps): ReactElement {
+export function CompareRow({ title, cells, bestLabel, note }: CompareRowProps): ReactElement {
   return (
     <Card role="group" aria-label={title} className="gap-1.5 p-1.5">
       <Text variant="label" role="heading" className="px-2 pt-1.5">
@@ -45,6 +46,11 @@ export function CompareRow({ title, cells, bestLabel }: CompareRowProps): ReactE
           </View>
         ))}
       </View>
+      {note && (
+        <Text variant="caption" className="px-2 pb-1.5">
+          {note}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -33,7 +33,7 @@ beforeEach(() => seedSubscription());
 
 test('two selected places open with their figures, and the best are marked', async () => {
   await saveScans([
-    buildBusyScan(),
+    buildBusyScan({ competitors: buildCompetitors(700) }),
     buildBusyScan({ ...buildPopulation(5000), competitors: buildCompetitors(1200) }),
   ]);
   await renderApp('/saved');
@@ -47,8 +47,8 @@ test('two selected places open with their figures, and the best are marked', asy
   await screen.findByText('Best score');
   expect(getCell('People living here', 'Place 1')).toHaveTextContent('47,00015,000 per km²Most');
   expect(getCell('People living here', 'Place 2')).toHaveTextContent('16,0005,000 per km²');
-  expect(getCell('Shops on the map', 'Place 1')).toHaveTextContent('354Fewest');
-  expect(getCell('Shops on the map', 'Place 2')).toHaveTextContent('1,200');
+  expect(getCell('Shops on the map', 'Place 1')).toHaveTextContent('700Well mappedFewest');
+  expect(getCell('Shops on the map', 'Place 2')).toHaveTextContent('1,200Well mapped');
 });
 
 test('a fourth place cannot be selected', async () => {

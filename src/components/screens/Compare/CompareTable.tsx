@@ -2,16 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Text } from '@/components/ui/Text';
 import {
   type ComparedLocation,
   flagFewestCompetitors,
   flagHighest,
+  flagMostPeople,
+  haveDifferentRadii,
 } from '@/domain/compare/comparison';
 import { useFormatDensity } from '@/hooks/useFormatDensity';
-import { formatEstimate, formatInteger, roundToSignificantDigits } from '@/utils/numbers';
+import { formatEstimate, formatInteger } from '@/utils/numbers';
 
 import { type CompareCell, CompareRow } from './CompareRow';
 
@@ -60,10 +61,6 @@ export function CompareTable({ locations, labels }: CompareTableProps): ReactEle
       content: renderContent(location),
       isBest: bestFlags[index],
     }));
-  // Populations that print alike are a tie.
-  const populations = locations.map(({ scan }) =>
-    roundToSignificantDigits(scan.demographics.population, 2),
-  );
 
   return (
     <>
@@ -82,7 +79,9 @@ export function CompareTable({ locations, labels }: CompareTableProps): ReactEle
       />
       <CompareRow
         title={t('compare.rows.population')}
-        bestLabel={t('compare.best.population')}
+        bestLabel={t(
+          haveDifferentRadii(locations) ? 'compare.best.density' : 'compare.best.population',
+        )}
         cells={buildCells(
           ({ scan: { demographics } }) => (
             <Figure
@@ -90,25 +89,23 @@ export function CompareTable({ locations, labels }: CompareTableProps): ReactEle
               detail={formatDensity(demographics.densityPerKm2)}
             />
           ),
-          flagHighest(populations),
+          flagMostPeople(locations),
         )}
       />
       <CompareRow
         title={t('compare.rows.competitors')}
         bestLabel={t('compare.best.competitors')}
+        note={t('compare.competitorsNote')}
         cells={buildCells(
-          ({ scan, isThinlyMapped }) => (
+          ({ scan, mappingLevel }) => (
             <Figure
               value={formatInteger(scan.competitors.length)}
-              detail={isThinlyMapped ? t('compare.thinlyMapped') : undefined}
+              detail={t(`report.competitors.mapping.${mappingLevel}.label`)}
             />
           ),
           flagFewestCompetitors(locations),
         )}
       />
-      {locations.some(({ isThinlyMapped }) => isThinlyMapped) && (
-        <Notice message={t('compare.thinlyMappedNote')} />
-      )}
       <CompareRow
         title={t('compare.rows.ideas')}
         cells={buildCells(({ topIdeas }) => (

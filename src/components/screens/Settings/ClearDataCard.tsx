@@ -9,21 +9,25 @@ import { DialogActions } from '@/components/ui/DialogActions';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useIsPremium } from '@/hooks/useIsPremium';
+import { useServices } from '@/hooks/useServices';
 import { clearAllData } from '@/stores/clearAllData';
 import { showToast } from '@/stores/useToastStore';
 
 export function ClearDataCard(): ReactElement {
   const { t } = useTranslation();
+  const { pdf } = useServices();
   const isPremium = useIsPremium();
   const [isConfirming, setIsConfirming] = useState(false);
   const closeDialog = (): void => setIsConfirming(false);
 
   const clearData = (): void => {
     closeDialog();
-    clearAllData().then(
-      () => showToast({ tone: 'success', message: t('settings.data.cleared') }),
-      () => showToast({ tone: 'error', message: t('settings.data.clearFailed') }),
-    );
+    clearAllData()
+      .then(() => pdf.removeFiles())
+      .then(
+        () => showToast({ tone: 'success', message: t('settings.data.cleared') }),
+        () => showToast({ tone: 'error', message: t('settings.data.clearFailed') }),
+      );
   };
 
   return (
