@@ -5,6 +5,8 @@ import { METRO_PIN, scanPin } from './scan';
 import { expect } from './test';
 import type { OutletSweep } from '../../src/domain/franchise/types';
 
+const VERDICT_PATTERN = /^(Free|Overlaps|Unknown radius|No map data)$/;
+
 export const isOutletsUrl = (url: URL) => url.pathname === '/franchise/outlets';
 
 export const getSpotMarkers = (page: Page) => page.getByRole('button', { name: /^Spot \d, score/ });
@@ -39,6 +41,8 @@ export async function openBrand(page: Page, name: string) {
   await page.getByRole('searchbox').fill(name);
   await page.getByRole('button', { name }).click();
   await expect(getHeading(page, name)).toBeVisible();
+  // The sheet's content grows from no height.
+  await expect(page.getByRole('heading', { name: VERDICT_PATTERN })).toBeInViewport();
 }
 
 export async function enterQuotedRadius(page: Page, text: string) {

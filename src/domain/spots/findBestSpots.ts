@@ -11,7 +11,7 @@ import { type ScoredSite, scoreSites, type SpotFactor } from './scoreSites';
 import { ACTIVITY_RADIUS_M, measureSites, WALKING_RADIUS_M } from './sites';
 
 export const MAX_SPOT_COUNT = 5;
-export const MIN_SPOT_SPACING_M = 150;
+const MIN_SPOT_SPACING_M = 150;
 
 export interface SpotCandidate extends LatLng {
   /** From 1. */
