@@ -9,7 +9,10 @@ import { useIsOffline } from './useIsOffline';
 // Query strings reach proxy logs, so they carry a position to about 100 m and no closer.
 const COORDINATE_DECIMALS = 3;
 
-/** Lists the localities around `position`, or those that match `query`; keeps the last list meanwhile. */
+/**
+ * Lists the localities around `position`, or those that match `query`. The previous list stays
+ * as placeholder data while the next one loads.
+ */
 export function useLocalities(
   position: LatLng,
   query?: string,

@@ -3,7 +3,7 @@ import inRange from 'lodash/inRange';
 import type { LatLng } from './distance';
 import { normaliseText } from '../text/normaliseText';
 
-export type ParsedCoordinates =
+type ParsedCoordinates =
   | { status: 'valid'; position: LatLng }
   /** `invalid` looks like coordinates but is not a position; `text` does not look like them. */
   | { status: 'invalid' | 'linkWithoutCoordinates' | 'text' };

@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy';
 import { type Sector, SECTOR_BY_CATEGORY } from './sectors';
 import type { Category, Competitor } from './types';
 
-export interface CompetitorGroup {
+interface CompetitorGroup {
   competitors: Competitor[];
   /** Over the shops that have a rating; null when none has. */
   averageRating: number | null;

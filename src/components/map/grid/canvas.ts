@@ -3,7 +3,7 @@ import { type Camera, type Size, toScreenPoint, toWorldLength, toWorldPoint } fr
 import type { AreaMapProps, Circle } from '../types';
 
 /** A rectangle in Mercator metres. */
-export interface Bounds {
+interface Bounds {
   left: number;
   top: number;
   right: number;

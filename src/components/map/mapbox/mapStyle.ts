@@ -7,7 +7,7 @@ const DEFAULT_WORLDVIEW_PATTERN = /(\["get","worldview"\],\[[^\]]*)"US"/g;
  * Returns `style` as JSON with every worldview filter set to India, whose law prescribes how its
  * borders are drawn. Throws when it has no such filter, so that other borders are never shown.
  */
-export function applyIndiaWorldview(style: unknown): string {
+function applyIndiaWorldview(style: unknown): string {
   const styleJson = JSON.stringify(style);
   const indiaStyleJson = styleJson.replace(DEFAULT_WORLDVIEW_PATTERN, '$1"IN"');
   if (indiaStyleJson === styleJson) throw new Error('Expected a worldview filter in the map style');
