@@ -6,6 +6,7 @@ from sqlalchemy import Select, func, union_all
 from sqlmodel import Session, col
 
 from mauka.api.schemas.localities import AddressedLocality
+from mauka.area.lookup import is_in_india
 from mauka.enums import LocalityKind
 from mauka.geo import Point, build_box_filter, build_location
 from mauka.localities.hierarchy import ResolvedLocality, resolve_localities
@@ -63,7 +64,12 @@ def rank_for_address(locality: ResolvedLocality, distance_m: float) -> tuple[int
 
 
 def find_nearby_localities(session: Session, pin: Point) -> list[AddressedLocality]:
-    """Return the locality that gives `pin` its address, and then the others, nearest first."""
+    """Return the locality that gives `pin` its address, and then the others, nearest first.
+
+    A pin outside India has none.
+    """
+    if not is_in_india(pin.lat, pin.lng):
+        return []
     entries = [
         (locality, pin.get_distance_m(locality.row.lat, locality.row.lng))
         for locality in read_nearby_localities(session, pin)

@@ -96,3 +96,9 @@ def test_city_does_not_extend_into_another_state(client, session):
     )
 
     assert fetch_addresses(client, lat=noida.lat, lng=noida.lng)[0] == "Sector 50, Noida"
+
+
+def test_pin_outside_india_has_no_localities(client, session):
+    insert_rows(session, build_locality("Raxaul", "town", origin=Point(26.98, 84.85)))
+
+    assert fetch_addresses(client, lat=27.717, lng=85.324) == []
