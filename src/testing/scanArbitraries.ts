@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { getDistanceM, type LatLng } from '@/domain/geo/distance';
-import { CATEGORIES } from '@/domain/ideas/neighbours';
+import { CATEGORIES } from '@/domain/scan/sectors';
 import type { Competitor, Poi, PoiType, RadiusM, ScanResult } from '@/domain/scan/types';
 import { poiTypes } from '@/locales/en/categories';
 

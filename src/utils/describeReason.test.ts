@@ -21,7 +21,7 @@ describe('describeReason', () => {
   it('names the places behind high demand and says what is unknown', () => {
     const scan = buildScan({ pois: [buildPoi({ type: 'university' })] });
     expect(describeIdea(scan, 'print_shop')).toBe(
-      '1 college is a short walk away. Too few shops are mapped to judge the competition.',
+      'About 8,000 people a day use 1 college close by. Too few shops are mapped to judge the competition.',
     );
   });
 

@@ -49,8 +49,16 @@ function describeDemand(driver: DemandDriver, level: Level): string {
       const group = t(`reasons.groups.${driver.group}`);
       return driver.people === 0
         ? t('reasons.demand.noGroup', { group })
-        : t('reasons.demand.shortfall', { group, people: roundPeople(driver.people) });
+        : t(`reasons.demand.${driver.isSevere ? 'severeShortfall' : 'shortfall'}`, {
+            group,
+            people: roundPeople(driver.people),
+          });
     }
+    case 'crowd':
+      return t(`reasons.demand.crowd.${strength}`, {
+        places: describeCount(driver.source),
+        people: roundPeople(driver.people),
+      });
     case 'places':
     case 'neighbours': {
       const [first, second] = driver.counts.map(describeCount);
@@ -98,6 +106,7 @@ export function describeReason(idea: Idea): string {
   if (reason.length === 1) {
     return `${upperFirst(t('reasons.sentence.single', { first }))} ${describeUnknown(idea)}`;
   }
-  const isContrast = (reason[0].level === 'low') !== (reason[1].level === 'low');
+  const levels = reason.map(({ level }) => level);
+  const isContrast = levels.includes('high') && levels.includes('low');
   return upperFirst(t(`reasons.sentence.${isContrast ? 'but' : 'and'}`, { first, second }));
 }

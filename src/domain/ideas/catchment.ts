@@ -39,7 +39,9 @@ export interface Tally {
 
 export interface PlaceTally {
   group: CustomerGroup;
+  isHospital: boolean;
   count: number;
+  people: number;
   weightedPeople: number;
 }
 
@@ -85,8 +87,15 @@ function addPoi(catchment: Catchment, poi: Poi, distanceM: number): void {
   catchment.people[group] += poi.headcount;
   catchment.weightedPeople[group] += weightedPeople;
 
-  const tally = catchment.places.get(placeClass) ?? { group, count: 0, weightedPeople: 0 };
+  const tally = catchment.places.get(placeClass) ?? {
+    group,
+    isHospital: poi.kind === 'hospital',
+    count: 0,
+    people: 0,
+    weightedPeople: 0,
+  };
   tally.count += 1;
+  tally.people += poi.headcount;
   tally.weightedPeople += weightedPeople;
   catchment.places.set(placeClass, tally);
 

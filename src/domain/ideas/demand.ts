@@ -4,7 +4,7 @@ import { CUSTOMER_GROUPS, type CustomerGroup, type GroupValues, type Trade } fro
 import type { Catchment } from './catchment';
 import { getNeighbourEffect } from './neighbours';
 import { FITTED } from './parameters';
-import { getWeightedCustomers } from './people';
+import { getHospitalFactor, getWeightedCustomers } from './people';
 import type { DemandWorking } from './types';
 
 /** Returns the groups that buy from the trade. */
@@ -17,12 +17,28 @@ export function getCustomerRatio(trade: Trade, people: GroupValues): number {
   return getWeightedCustomers(trade, people) / getWeightedCustomers(trade, FITTED.typicalPeople);
 }
 
+/** Returns the catchment's people, with those at hospitals scaled by the trade's hospital factor. */
+export function getBuyingPeople(
+  trade: Trade,
+  catchment: Catchment,
+  measure: 'people' | 'weightedPeople',
+): GroupValues {
+  const people = { ...catchment[measure] };
+  for (const place of catchment.places.values()) {
+    if (place.isHospital) people[place.group] += (getHospitalFactor(trade) - 1) * place[measure];
+  }
+  return people;
+}
+
 export function estimateDemand(
   trade: Trade,
   catchment: Catchment,
   spendingIndex: number,
 ): DemandWorking {
-  const populationLift = getCustomerRatio(trade, catchment.weightedPeople);
+  const populationLift = getCustomerRatio(
+    trade,
+    getBuyingPeople(trade, catchment, 'weightedPeople'),
+  );
   const spendingFactor = spendingIndex ** trade.spendingElasticity;
   const { factor: neighbourFactor, neighbours } = getNeighbourEffect(trade.category, catchment);
   const peopleCount = sumBy(getCustomerGroups(trade), (group) => catchment.weightedPeople[group]);

@@ -1,13 +1,11 @@
 import clamp from 'lodash/clamp';
 
-import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
+import { CATEGORIES } from '@/domain/scan/sectors';
 import type { Category } from '@/domain/scan/types';
 
 import type { Catchment } from './catchment';
 import { FITTED } from './parameters';
 import { type NeighbourCount, type NeighbourKind, PLACE_CLASSES } from './types';
-
-export const CATEGORIES = Object.keys(SECTOR_BY_CATEGORY) as Category[];
 
 export const NEIGHBOUR_KINDS: readonly NeighbourKind[] = [...CATEGORIES, ...PLACE_CLASSES];
 

@@ -17,6 +17,13 @@ export const GROUP_BY_POI_KIND: Record<PoiKind, CustomerGroup | null> = {
   supplier: null,
 };
 
+const DEFAULT_HOSPITAL_FACTOR = 0.3;
+
+/** Hospitals count under office workers, but patients and visitors buy from few trades. */
+export function getHospitalFactor(trade: Trade): number {
+  return trade.hospitalFactor ?? DEFAULT_HOSPITAL_FACTOR;
+}
+
 /** Returns the metres from the projection's origin to the edge of the POI's site; 0 inside it. */
 export function getPoiDistanceM(projection: Projection, poi: Poi): number {
   return Math.max(0, projection.getDistanceM(poi) - poi.extentM);

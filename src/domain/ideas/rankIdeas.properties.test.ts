@@ -18,8 +18,8 @@ function rankById(scan) {
 }
 
 describe('rankIdeas', () => {
-  it('keeps scores and factors within 0 to 100', () => {
-    fc.assert(
+  it('keeps scores and factors within 0 to 100', async () => {
+    await fc.assert(
       fc.property(area, options, (area, options) =>
         rankIdeas(scanArea(area), options)
           .flatMap(({ score, factors }) => [score, ...Object.values(factors)])
@@ -28,8 +28,8 @@ describe('rankIdeas', () => {
     );
   });
 
-  it("never raises an idea's gap or score for one more unrated competitor", () => {
-    fc.assert(
+  it("never raises an idea's gap or score for one more unrated competitor", async () => {
+    await fc.assert(
       fc.property(area, competitor, (area, rival) => {
         const before = rankById(scanArea(area));
         const after = rankById(
@@ -44,8 +44,8 @@ describe('rankIdeas', () => {
     );
   });
 
-  it('never raises confidence when places are removed', () => {
-    fc.assert(
+  it('never raises confidence when places are removed', async () => {
+    await fc.assert(
       fc.property(area, fc.nat(80), fc.nat(60), (area, shopCount, placeCount) => {
         const getLevels = (each) =>
           rankById(scanArea(each)).map(({ confidence }) => CONFIDENCE_ORDER.indexOf(confidence));
@@ -59,8 +59,8 @@ describe('rankIdeas', () => {
     );
   });
 
-  it('gives equal walk-ins at every radius', () => {
-    fc.assert(
+  it('gives equal walk-ins at every radius', async () => {
+    await fc.assert(
       fc.property(area, fc.constantFrom(500, 1000, 2000), (area, radiusM) => {
         const getWalkIns = (scan) =>
           rankById(scan).map((idea) => [idea.walkInsMin, idea.walkInsMax]);
@@ -69,8 +69,8 @@ describe('rankIdeas', () => {
     );
   });
 
-  it('never gives more walk-ins than one shop can serve', () => {
-    fc.assert(
+  it('never gives more walk-ins than one shop can serve', async () => {
+    await fc.assert(
       fc.property(area, (area) =>
         rankIdeas(scanArea(area)).every(
           ({ id, walkInsMin, walkInsMax }) =>
@@ -80,8 +80,8 @@ describe('rankIdeas', () => {
     );
   });
 
-  it('never gives a factor without evidence as a reason', () => {
-    fc.assert(
+  it('never gives a factor without evidence as a reason', async () => {
+    await fc.assert(
       fc.property(area, options, (area, options) =>
         rankIdeas(scanArea(area), options).every(({ category, reason }) => {
           const isRated = (shop) => shop.category === category && shop.rating !== null;
@@ -97,8 +97,8 @@ describe('rankIdeas', () => {
     );
   });
 
-  it('names the two factors with evidence that add most to the score', () => {
-    fc.assert(
+  it('names the two factors with evidence that add most to the score', async () => {
+    await fc.assert(
       fc.property(area, options, (area, options) =>
         rankIdeas(scanArea(area), options).every(({ reason, factors, hasEvidence }) => {
           const getPoints = (factor) => FACTOR_WEIGHTS[factor] * factors[factor];

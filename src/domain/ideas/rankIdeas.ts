@@ -24,8 +24,8 @@ import { estimateWalkIns } from './walkIns';
 
 export const FREE_IDEA_COUNT = 3;
 
-/** About a sixth of a typical site's customers; farmland in the densest states stays below it. */
-const MIN_REAL_DEMAND = 15;
+/** About a fifth of a typical site's customers, which farmland stays below. */
+const MIN_REAL_DEMAND = 18;
 
 export interface RankOptions {
   budgetBand?: BudgetBand | null;

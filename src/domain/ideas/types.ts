@@ -135,7 +135,8 @@ export type Level = 'low' | 'usual' | 'high';
 export type DemandDriver =
   | { type: 'residents' | 'spending'; residentCount: number }
   | { type: 'places' | 'neighbours'; counts: NeighbourCount[] }
-  | { type: 'shortfall'; group: CustomerGroup; people: number };
+  | { type: 'crowd'; source: NeighbourCount; people: number }
+  | { type: 'shortfall'; group: CustomerGroup; people: number; isSevere: boolean };
 
 export type ReasonClause =
   | { factor: 'demand'; level: Level; driver: DemandDriver }

@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp';
 import { getMaxWalkIns, getTypicalWalkIns, type Trade } from './catalogue';
 import type { Catchment } from './catchment';
 import { getGapScore, measureGap } from './competition';
-import { getCustomerGroups, getCustomerRatio } from './demand';
+import { getBuyingPeople, getCustomerGroups, getCustomerRatio } from './demand';
 import { FITTED } from './parameters';
 import { getWeightedCustomers } from './people';
 import type { DemandWorking, GroupEstimate, Idea, WalkInWorking } from './types';
@@ -26,7 +26,7 @@ type WalkInEstimate = Pick<Idea, 'customerGroups' | 'walkInsMin' | 'walkInsMax'>
 function getWorking(trade: Trade, catchment: Catchment, demand: DemandWorking): WalkInWorking {
   const typical = getTypicalWalkIns(trade);
   const maxWalkIns = getMaxWalkIns(trade);
-  const crowdRatio = getCustomerRatio(trade, catchment.people);
+  const crowdRatio = getCustomerRatio(trade, getBuyingPeople(trade, catchment, 'people'));
   const nearbyGap = measureGap(
     trade.category,
     catchment.neighbours.get(trade.category)?.count ?? 0,
@@ -78,10 +78,12 @@ function splitByGroup(trade: Trade, catchment: Catchment, working: WalkInWorking
     working.spendingFactor *
     working.neighbourFactor *
     working.ceilingFactor;
+  const buyingPeople = getBuyingPeople(trade, catchment, 'people');
   return getCustomerGroups(trade)
     .map((group) => {
       const people = catchment.people[group];
-      const baseCaptureRate = trade.groupWeights[group] * walkInsPerCustomer;
+      const hospitalAdjustment = people > 0 ? buyingPeople[group] / people : 1;
+      const baseCaptureRate = trade.groupWeights[group] * hospitalAdjustment * walkInsPerCustomer;
       const captureRate = baseCaptureRate * localFactor;
       const poiIds = catchment.poiIds[group];
       return { group, poiIds, people, baseCaptureRate, captureRate, walkIns: people * captureRate };

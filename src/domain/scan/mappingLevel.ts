@@ -3,8 +3,8 @@ import type { ScanResult } from './types';
 /** Below this many mapped businesses, a scan shows the notice and all its ideas are low. */
 export const MIN_MAPPED_BUSINESSES = 10;
 
-// India's towns have roughly 250 shops per 10,000 residents; these are a half and a tenth of that.
-const WELL_MAPPED_PER_10K_RESIDENTS = 125;
+// Indian towns have an estimated 300 shops per 10,000 residents, so even `good` misses many.
+const WELL_MAPPED_PER_10K_RESIDENTS = 90;
 const PARTLY_MAPPED_PER_10K_RESIDENTS = 25;
 const MIN_WELL_MAPPED_BUSINESSES = 50;
 

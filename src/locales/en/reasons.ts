@@ -38,22 +38,28 @@ export const reasons = {
       usual_other: '{{places}} nearby bring average demand',
     },
     neighbours: {
-      high_one: '{{places}} nearby draws the right customers',
-      high_other: '{{places}} nearby draw the right customers',
+      high_one: '{{places}} nearby makes a good neighbour',
+      high_other: '{{places}} nearby make good neighbours',
       usual_one: 'demand is average, helped by {{places}} nearby',
       usual_other: 'demand is average, helped by {{places}} nearby',
+    },
+    crowd: {
+      high: 'about {{people, grouped}} people a day use {{places}} close by',
+      usual:
+        'demand is average, with about {{people, grouped}} people a day at {{places}} close by',
     },
     residents: {
       high: 'about {{people, grouped}} people live a short walk away',
       usual: 'about {{people, grouped}} residents nearby give average demand',
-      low: 'demand looks weak among the {{people, grouped}} or so residents nearby',
+      low: 'demand is below average for the {{people, grouped}} or so residents nearby',
     },
     spending: {
       high: 'about {{people, grouped}} people live nearby in a high-spending area',
       usual: 'high local spending helps among the {{people, grouped}} or so residents',
     },
-    shortfall: 'demand is thin, with only about {{people, grouped}} {{group}} nearby',
-    noGroup: 'demand is thin, with no {{group}} on the map nearby',
+    shortfall: 'demand is below average, with about {{people, grouped}} {{group}} nearby',
+    severeShortfall: 'demand is thin, with only about {{people, grouped}} {{group}} nearby',
+    noGroup: 'demand is below average, with no {{group}} on the map nearby',
   },
   gap: {
     high_zero: 'no {{noun}} are mapped where {{expected, grouped}} would be usual',

@@ -21,6 +21,7 @@ export const DAILY_NEEDS_IDEAS = {
     minCatchmentPeople: 330,
     spendingElasticity: -0.1,
     groupWeights: { families: 1, students: 0, officeWorkers: 0.15, commuters: 0.5 },
+    hospitalFactor: 2,
   },
   flour_mill: {
     category: 'flour_mill',

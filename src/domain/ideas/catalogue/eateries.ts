@@ -21,6 +21,7 @@ export const EATERIES_IDEAS = {
     minCatchmentPeople: 1000,
     spendingElasticity: 0,
     groupWeights: { families: 0.3, students: 0.4, officeWorkers: 1, commuters: 0.8 },
+    hospitalFactor: 1,
   },
   cloud_kitchen: {
     category: 'fast_food',

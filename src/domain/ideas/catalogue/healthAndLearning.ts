@@ -84,7 +84,8 @@ export const HEALTH_AND_LEARNING_IDEAS = {
     closureRate: 0.09,
     minCatchmentPeople: 5000,
     spendingElasticity: 0.2,
-    groupWeights: { families: 1, students: 0, officeWorkers: 0.5, commuters: 0 },
+    groupWeights: { families: 1, students: 0, officeWorkers: 0.3, commuters: 0 },
+    hospitalFactor: 8,
   },
   pharmacy: {
     category: 'pharmacy',
@@ -105,7 +106,8 @@ export const HEALTH_AND_LEARNING_IDEAS = {
     closureRate: 0.05,
     minCatchmentPeople: 1000,
     spendingElasticity: 0,
-    groupWeights: { families: 0.7, students: 0.1, officeWorkers: 1, commuters: 0.3 },
+    groupWeights: { families: 1, students: 0.15, officeWorkers: 0.5, commuters: 0.4 },
+    hospitalFactor: 8,
   },
   optician: {
     category: 'optician',
@@ -127,6 +129,7 @@ export const HEALTH_AND_LEARNING_IDEAS = {
     minCatchmentPeople: 6700,
     spendingElasticity: 0.4,
     groupWeights: { families: 0.7, students: 0.4, officeWorkers: 1, commuters: 0.6 },
+    hospitalFactor: 1,
   },
   preschool: {
     category: 'preschool',
@@ -191,6 +194,7 @@ export const HEALTH_AND_LEARNING_IDEAS = {
     closureRate: 0.07,
     minCatchmentPeople: 6700,
     spendingElasticity: 0.3,
-    groupWeights: { families: 0.6, students: 0, officeWorkers: 1, commuters: 0.2 },
+    groupWeights: { families: 1, students: 0, officeWorkers: 0.5, commuters: 0.2 },
+    hospitalFactor: 6,
   },
 } satisfies Record<string, Trade>;

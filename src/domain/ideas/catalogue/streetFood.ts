@@ -21,6 +21,7 @@ export const STREET_FOOD_IDEAS = {
     minCatchmentPeople: 670,
     spendingElasticity: -0.3,
     groupWeights: { families: 0.12, students: 0.5, officeWorkers: 1, commuters: 0.6 },
+    hospitalFactor: 1,
   },
   chaat_cart: {
     category: 'fast_food',
@@ -105,5 +106,6 @@ export const STREET_FOOD_IDEAS = {
     minCatchmentPeople: 2500,
     spendingElasticity: 0.2,
     groupWeights: { families: 0.2, students: 0.9, officeWorkers: 1, commuters: 0.7 },
+    hospitalFactor: 1,
   },
 } satisfies Record<string, Trade>;
