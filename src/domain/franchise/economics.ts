@@ -15,11 +15,6 @@ import type { FranchiseBrand } from './types';
 const DEPOSIT_MONTH_COUNT = 3;
 /** Brands ask for a main-road frontage; the money model's rent is for a side street. */
 const MAIN_ROAD_RENT_FACTOR = 2;
-/**
- * The walk-ins at a brand's typical site over those at an independent's: the median over mapped
- * outlets. Without it, the good location would be counted twice.
- */
-const TYPICAL_OUTLET_SITE_FACTOR = 1.25;
 /** An outlet of a fixed format cannot serve much more than a typical one. */
 const MAX_SITE_FACTOR = 1.5;
 
@@ -91,7 +86,7 @@ function getInputs(
 
 /** Returns the paying customers a day, as a range whose middle is a whole number. */
 function getBills(typicalBills: number, { working: { walkIns } }: Idea): Range {
-  const siteFactor = walkIns.expected / getMiddle(walkIns.typical) / TYPICAL_OUTLET_SITE_FACTOR;
+  const siteFactor = walkIns.expected / getMiddle(walkIns.typical);
   const billCount = Math.round(typicalBills * Math.min(siteFactor, MAX_SITE_FACTOR));
   const spread = Math.round(billCount * WALK_IN_SPREAD);
   return { min: billCount - spread, max: billCount + spread };
