@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { FakeBillingMode } from '../../dev/billing.fake';
-
 import { expect } from './test';
+import type { FakeBillingMode } from '../../dev/billing.fake';
 
 const ENTITLEMENT_KEY = 'mauka:entitlement';
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;

@@ -1,9 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-import type { LatLng } from '../../src/domain/geo/distance';
-
 import { METRO_PIN, scanPin } from './scan';
 import { expect } from './test';
+import type { LatLng } from '../../src/domain/geo/distance';
 
 export const EMPTY_SAVED_TEXT = 'No saved places yet — scan one.';
 

@@ -5,12 +5,11 @@ import { buildDenseScan } from '@/testing/denseScan';
 import { buildBusyScan } from '@/testing/scanBuilders';
 import { flushStorage, resetStores, restartStores } from '@/testing/storageScenario';
 
-import { DATABASE_LIMIT_MB } from '../../plugins/withAsyncStorageLimit';
-
 import { deleteScan, saveLocation } from './savedLocations';
 import { getEntry, readStoredScan, storeRecentScan, useScanIndexStore } from './useScanIndexStore';
 import { recordScan } from './useScanStore';
 import { useToastStore } from './useToastStore';
+import { DATABASE_LIMIT_MB } from '../../plugins/withAsyncStorageLimit';
 
 jest.mock(
   '@react-native-async-storage/async-storage',

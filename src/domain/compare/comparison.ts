@@ -5,7 +5,7 @@ import type { ScanResult } from '@/domain/scan/types';
 
 export const MIN_COMPARED_LOCATIONS = 2;
 export const MAX_COMPARED_LOCATIONS = 3;
-const TOP_IDEA_COUNT = 3;
+export const TOP_IDEA_COUNT = 3;
 
 export interface ComparedLocation {
   scan: ScanResult;

@@ -4,7 +4,7 @@ export const saved = {
   count: '{{count}} of {{limit}} saved',
   empty: {
     title: 'No saved places yet — scan one.',
-    message: 'Tap the bookmark on a report to keep it here. Saved places open without internet.',
+    message: 'Tap the bookmark on a report to keep it here, even offline.',
   },
   recent: {
     heading: 'Recent scans',

@@ -17,9 +17,8 @@ import type { ScanResult } from '@/domain/scan/types';
 import { getScanQueryOptions } from '@/hooks/useScan';
 import { useScanIndexStore } from '@/stores/useScanIndexStore';
 
-import { PremiumGate } from '../Paywall/PremiumGate';
-
 import { Comparison } from './Comparison';
+import { PremiumGate } from '../Paywall/PremiumGate';
 
 interface LoadedScans {
   scans: ScanResult[];

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import times from 'lodash/times';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Text } from '@/components/ui/Text';
@@ -10,11 +10,13 @@ import {
   flagHighest,
   flagMostPeople,
   haveDifferentRadii,
+  TOP_IDEA_COUNT,
 } from '@/domain/compare/comparison';
 import { useFormatDensity } from '@/hooks/useFormatDensity';
 import { formatEstimate, formatInteger } from '@/utils/numbers';
 
-import { type CompareCell, CompareRow } from './CompareRow';
+import { CompareGroup, CompareRow } from './CompareRow';
+import { IdeaIconTile } from '../Ideas/IdeaIconTile';
 
 function Figure({ value, detail }: { value: string; detail?: string }): ReactElement {
   return (
@@ -27,20 +29,29 @@ function Figure({ value, detail }: { value: string; detail?: string }): ReactEle
   );
 }
 
-function TopIdeas({ topIdeas }: Pick<ComparedLocation, 'topIdeas'>): ReactElement {
+function IdeaCell({
+  location,
+  index,
+}: {
+  location: ComparedLocation;
+  index: number;
+}): ReactElement {
   const { t } = useTranslation();
-  if (topIdeas.length === 0) return <Text variant="caption">{t('compare.tooFewCustomers')}</Text>;
+  const idea = location.topIdeas.at(index);
+  if (!idea)
+    return (
+      <Text variant="caption">
+        {t(index === 0 ? 'compare.tooFewCustomers' : 'compare.noScore')}
+      </Text>
+    );
   return (
-    <View className="gap-1">
-      {topIdeas.map(({ id, rank, score }) => (
-        <View key={id} className="min-h-[54px]">
-          <Text variant="label" className="text-ink" maxFontSizeMultiplier={1.15}>
-            {t('compare.rankedIdea', { rank, name: t(`ideaNames.${id}`) })}
-          </Text>
-          <Text variant="caption">{t('compare.ideaScore', { score })}</Text>
-        </View>
-      ))}
-    </View>
+    <>
+      <IdeaIconTile ideaId={idea.id} />
+      <Text variant="label" className="mt-1 text-ink" maxFontSizeMultiplier={1.15}>
+        {t('compare.rankedIdea', { rank: idea.rank, name: t(`ideaNames.${idea.id}`) })}
+      </Text>
+      <Text variant="caption">{t('compare.ideaScore', { score: idea.score })}</Text>
+    </>
   );
 }
 
@@ -49,69 +60,63 @@ interface CompareTableProps {
   labels: string[];
 }
 
-export function CompareTable({ locations, labels }: CompareTableProps): ReactElement {
+export function CompareTable(columns: CompareTableProps): ReactElement {
   const { t } = useTranslation();
   const formatDensity = useFormatDensity();
-  const buildCells = (
-    renderContent: (location: ComparedLocation) => ReactNode,
-    bestFlags: boolean[] = [],
-  ): CompareCell[] =>
-    locations.map((location, index) => ({
-      locationLabel: labels[index],
-      content: renderContent(location),
-      isBest: bestFlags[index],
-    }));
+  const { locations } = columns;
+  const peopleMeasure = haveDifferentRadii(locations) ? 'density' : 'population';
 
   return (
     <>
-      <CompareRow
-        title={t('compare.rows.score')}
-        bestLabel={t('compare.best.score')}
-        cells={buildCells(
-          ({ bestScore }) =>
+      <CompareGroup title={t('compare.rows.score')}>
+        <CompareRow
+          {...columns}
+          best={{
+            flags: flagHighest(locations.map(({ bestScore }) => bestScore)),
+            label: t('compare.best.score'),
+          }}
+          renderCell={({ bestScore }) =>
             bestScore === null ? (
               <Figure value={t('compare.noScore')} />
             ) : (
               <ScoreRing score={bestScore} />
-            ),
-          flagHighest(locations.map(({ bestScore }) => bestScore)),
-        )}
-      />
-      <CompareRow
-        title={t('compare.rows.population')}
-        bestLabel={t(
-          haveDifferentRadii(locations) ? 'compare.best.density' : 'compare.best.population',
-        )}
-        cells={buildCells(
-          ({ scan: { demographics } }) => (
+            )
+          }
+        />
+      </CompareGroup>
+      <CompareGroup title={t('compare.rows.population')}>
+        <CompareRow
+          {...columns}
+          best={{ flags: flagMostPeople(locations), label: t(`compare.best.${peopleMeasure}`) }}
+          renderCell={({ scan: { demographics } }) => (
             <Figure
               value={formatEstimate(demographics.population)}
               detail={formatDensity(demographics.densityPerKm2)}
             />
-          ),
-          flagMostPeople(locations),
-        )}
-      />
-      <CompareRow
-        title={t('compare.rows.competitors')}
-        bestLabel={t('compare.best.competitors')}
-        note={t('compare.competitorsNote')}
-        cells={buildCells(
-          ({ scan, mappingLevel }) => (
+          )}
+        />
+      </CompareGroup>
+      <CompareGroup title={t('compare.rows.competitors')} note={t('compare.competitorsNote')}>
+        <CompareRow
+          {...columns}
+          best={{ flags: flagFewestCompetitors(locations), label: t('compare.best.competitors') }}
+          renderCell={({ scan, mappingLevel }) => (
             <Figure
               value={formatInteger(scan.competitors.length)}
               detail={t(`report.competitors.mapping.${mappingLevel}.label`)}
             />
-          ),
-          flagFewestCompetitors(locations),
-        )}
-      />
-      <CompareRow
-        title={t('compare.rows.ideas')}
-        cells={buildCells(({ topIdeas }) => (
-          <TopIdeas topIdeas={topIdeas} />
+          )}
+        />
+      </CompareGroup>
+      <CompareGroup title={t('compare.rows.ideas')}>
+        {times(TOP_IDEA_COUNT, (index) => (
+          <CompareRow
+            key={index}
+            {...columns}
+            renderCell={(location) => <IdeaCell location={location} index={index} />}
+          />
         ))}
-      />
+      </CompareGroup>
     </>
   );
 }

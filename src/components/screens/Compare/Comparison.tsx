@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -20,6 +21,8 @@ import type { ScanResult } from '@/domain/scan/types';
 import { ColumnHeaders } from './ColumnHeaders';
 import { CompareTable } from './CompareTable';
 
+const MAX_TITLE_LABEL_LENGTH = 40;
+
 function Verdict({
   locations,
   labels,
@@ -32,7 +35,16 @@ function Verdict({
   const bestFlags = flagHighest(scores);
   const leaders = labels.filter((_, index) => bestFlags[index]);
   if (leaders.length === 1)
-    return <PageTitle text={leaders[0]} accent={t('compare.leaderAccent')} />;
+    return (
+      <PageTitle
+        text={truncate(leaders[0], {
+          length: MAX_TITLE_LABEL_LENGTH,
+          separator: ' ',
+          omission: '…',
+        })}
+        accent={t('compare.leaderAccent')}
+      />
+    );
   const verdict = scores.every((score) => score === null) ? 'noDemand' : 'tie';
   return <PageTitle text={t(`compare.${verdict}`)} accent={t(`compare.${verdict}Accent`)} />;
 }

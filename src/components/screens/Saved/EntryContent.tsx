@@ -12,9 +12,8 @@ import { splitAddress } from '@/domain/scan/address';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { formatDate } from '@/utils/format';
 
-import { IdeaIconTile } from '../Ideas/IdeaIconTile';
-
 import { ScanThumbnail } from './ScanThumbnail';
+import { IdeaIconTile } from '../Ideas/IdeaIconTile';
 
 function BestIdea({ bestIdea }: Pick<ScanSummary, 'bestIdea'>): ReactElement {
   const { t } = useTranslation();
