@@ -78,6 +78,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // Importing @rnmapbox/maps throws without its native module, so it is loaded conditionally.
+    files: ['src/components/map/mapbox/loadMapboxMap.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   restrictImports(['index.ts', 'src/**/*.{ts,tsx}'], []),
   restrictImports(['src/{hooks,stores}/**/*.{ts,tsx}'], UI_LAYERS),
   restrictImports(['src/{http,services}/**/*.{ts,tsx}'], STATE_LAYERS),

@@ -2,17 +2,17 @@
 import '@expo/metro-runtime';
 
 import { registerApp } from '@/registerApp';
-import { deviceLocation } from '@/services/location';
 
 import { getDevApiUrl } from './apiUrl';
 import { createFakeBilling } from './billing.fake';
 import { BillingControl } from './BillingControl';
+import { browserLocation } from './browserLocation';
 import { browserPdfExporter } from './pdf.fake';
 
 registerApp({
   apiUrl: getDevApiUrl(window.location.href),
   billing: createFakeBilling(),
-  location: deviceLocation,
+  location: browserLocation,
   pdf: browserPdfExporter,
   TileMap: null,
   SettingsFooter: BillingControl,

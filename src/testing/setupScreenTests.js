@@ -14,5 +14,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+// Swipeable listens to shared values, which the router's Reanimated mock lacks.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
+  __esModule: true,
+  default: ({ children }) => children,
+}));
 
 beforeEach(() => require('./appState').resetAppState());

@@ -1,4 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
+import path from 'node:path';
 
 import { exitWithError, PROJECT_DIRECTORY } from './environment';
 import { startProcess, waitUntilListening } from './processes';
@@ -12,9 +13,10 @@ export interface Ports {
 export function startExpo({ appPort, apiPort }: Ports, expoArgs: string[]): ChildProcess {
   return startProcess(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', 'dev', `--port=${appPort}`, ...expoArgs],
+    [require.resolve('expo/bin/cli'), 'start', `--port=${appPort}`, ...expoArgs],
     {
-      cwd: PROJECT_DIRECTORY,
+      // NativeWind reads the app config of the working directory, which must not be the release's.
+      cwd: path.join(PROJECT_DIRECTORY, 'dev'),
       stdio: 'inherit',
       env: { ...process.env, EXPO_PUBLIC_API_PORT: String(apiPort) },
     },
