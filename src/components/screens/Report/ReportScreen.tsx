@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type MapSheetHandle, MapSheetLayout } from '@/components/map/MapSheetLayout';
 import { SaveScanButton } from '@/components/screens/Saved/SaveScanButton';
 import { ScanLoader } from '@/components/screens/Saved/ScanLoader';
+import { BackInterceptor } from '@/components/ui/BackInterceptor';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -64,6 +65,9 @@ const Report = memo(function Report({ scan }: { scan: ScanResult }): ReactElemen
 
   return (
     <Screen>
+      {(state.shop ?? state.filter) && (
+        <BackInterceptor onBack={state.shop ? state.closeShop : () => state.selectFilter(null)} />
+      )}
       <Header
         title={area}
         subtitle={subtitle.join(' · ')}

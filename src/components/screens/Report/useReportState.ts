@@ -8,7 +8,6 @@ import { CATCHMENT_RADIUS_M } from '@/domain/ideas/people';
 import { type BusyZone, findBusiestZones } from '@/domain/scan/busiestZones';
 import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
 import type { Competitor, ScanResult } from '@/domain/scan/types';
-import { useBackHandler } from '@/hooks/useBackHandler';
 
 import type { ShopFilter } from './ShopsView';
 
@@ -88,9 +87,6 @@ export function useReportState(
     selectOnMap({ zoneRank: rank === zoneRank ? undefined : rank });
   const zoomToShop = (nextShop: Competitor): void =>
     selectOnMap({ shop: nextShop, closeUp: { ...nextShop, radiusM: CLOSE_UP_RADIUS_M } });
-
-  const clearFilter = filter ? (): void => selectFilter(null) : null;
-  useBackHandler(shop ? closeShop : clearFilter);
 
   const selectedZone = zones.find(({ rank }) => rank === zoneRank);
   const zoneFocus = selectedZone && {
