@@ -45,7 +45,7 @@ const ENTRY_FORMAT: RecordFormat<ScanEntry> = {
 
 export class ScanTooLargeError extends Error {}
 
-export type StoredRow = [key: string, value: string];
+type StoredRow = [key: string, value: string];
 
 export interface ScanIndex {
   entries: ScanEntry[];
