@@ -38,6 +38,7 @@ const NON_DOMAIN = [...STATE_LAYERS, '@/http/*', '@/services/*', '@/locales/*', 
 module.exports = defineConfig([
   { ignores: ['server', 'android', 'ios', '**/dist', '**/.expo', '.cache', 'src/http/schema.ts'] },
   expoConfig,
+  { settings: { 'import/internal-regex': '^@/' } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: [...TEST_FILES, 'e2e/**'],
