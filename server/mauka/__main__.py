@@ -1,18 +1,17 @@
 """The command line: `python -m mauka COMMAND`."""
 
+import gc
 import sys
 
 import typer
-from psycopg import OperationalError
-from psycopg.errors import InsufficientPrivilege, UndefinedTable
-from sqlalchemy.exc import DBAPIError
 
-from mauka.cli.database import migrate_database
 from mauka.cli.import_osm import import_osm
 from mauka.cli.import_population import import_population
+from mauka.cli.migrate import migrate_database
 from mauka.cli.run_scheduler import run_scheduler
 from mauka.cli.seed_reference_data import seed_reference_data
-from mauka.errors import CommandError
+
+GC_ALLOCATION_THRESHOLD = 100_000
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.command("migrate")(migrate_database)
@@ -27,25 +26,15 @@ def describe_cli() -> None:
     """Prepare and load Mauka's database, which DATABASE_URL names."""
 
 
-def describe_error(error: BaseException | None) -> str | None:
-    """Return the message for an error that the operator can correct, or None for a defect."""
-    match error:
-        case CommandError():
-            return str(error)
-        case DBAPIError():
-            return describe_error(error.orig)
-        case UndefinedTable():
-            return "The database has no schema. Run `python -m mauka migrate` first."
-        case OperationalError() | InsufficientPrivilege():
-            cause = str(error).partition("\n")[0]
-            return f"Cannot use PostgreSQL. Check that it is running, and DATABASE_URL ({cause})."
-    return None
-
-
 def run_cli() -> None:
+    # An import allocates millions of long-lived objects, which frequent collections would rescan.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     try:
         app()
     except Exception as error:
+        from mauka.cli.errors import describe_error
+
         message = describe_error(error)
         if message is None:
             raise

@@ -6,11 +6,11 @@ from contextlib import contextmanager
 from pathlib import Path
 from typing import Any
 
-from alembic import command
-from alembic.config import Config
 from sqlalchemy import URL, Connection, Engine, NullPool, make_url, text
 from sqlalchemy.exc import OperationalError
 from sqlmodel import create_engine
+
+from mauka.settings import get_settings
 
 ALEMBIC_INI_PATH = Path(__file__).parents[1] / "alembic.ini"
 MAINTENANCE_DATABASE = "postgres"
@@ -27,6 +27,11 @@ def create_database_engine(database_url: str, **options: Any) -> Engine:
     if "connect_timeout" not in url.query:
         url = url.update_query_dict({"connect_timeout": str(CONNECT_TIMEOUT_S)})
     return create_engine(url, **{"pool_pre_ping": True, "hide_parameters": True, **options})
+
+
+def create_configured_engine() -> Engine:
+    """Return an engine for DATABASE_URL."""
+    return create_database_engine(get_settings().database_url)
 
 
 @contextmanager
@@ -72,6 +77,10 @@ def create_temporary_database(server_url: str) -> Iterator[str]:
 
 def upgrade_schema(engine: Engine) -> None:
     """Apply all pending migrations."""
+    # Imported here so that the API and the imports start without Alembic.
+    from alembic import command
+    from alembic.config import Config
+
     config = Config(ALEMBIC_INI_PATH)
     with engine.begin() as connection:
         config.attributes["connection"] = connection

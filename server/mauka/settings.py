@@ -11,6 +11,7 @@ from sqlalchemy.exc import ArgumentError
 from mauka.errors import CommandError
 
 ENV_FILE_PATH = Path(__file__).parents[2] / ".env"
+MAX_LOAN_REFRESH_HOURS = 366 * 24
 
 
 class Settings(BaseSettings):
@@ -20,7 +21,7 @@ class Settings(BaseSettings):
 
     database_url: str
     loan_table_source: str | None = None
-    loan_refresh_hours: PositiveFloat = 24
+    loan_refresh_hours: PositiveFloat = Field(default=24, le=MAX_LOAN_REFRESH_HOURS)
     rate_limit_per_minute: PositiveInt = Field(
         default=1200, description="Requests from one address to one worker process."
     )
@@ -42,6 +43,8 @@ def get_settings() -> Settings:
     """Raise CommandError for an invalid setting, omitting its value, which may be a password."""
     try:
         return Settings()
+    except UnicodeDecodeError:
+        raise CommandError(".env is not UTF-8 text. Save it as UTF-8.") from None
     except ValidationError as error:
         detail = error.errors()[0]
         name = str(detail["loc"][0]).upper()

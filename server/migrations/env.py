@@ -4,8 +4,7 @@ from alembic import context
 from sqlalchemy import Connection
 from sqlmodel import SQLModel
 
-from mauka.database import create_database_engine
-from mauka.settings import get_settings
+from mauka.database import create_configured_engine
 from mauka.tables import brands, loans, localities, map_data, population  # noqa: F401
 
 
@@ -18,5 +17,5 @@ def run_migrations(connection: Connection) -> None:
 if "connection" in context.config.attributes:
     run_migrations(context.config.attributes["connection"])
 else:
-    with create_database_engine(get_settings().database_url).begin() as cli_connection:
+    with create_configured_engine().begin() as cli_connection:
         run_migrations(cli_connection)

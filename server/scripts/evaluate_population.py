@@ -18,7 +18,7 @@ from shapely.geometry import shape
 from sqlmodel import Session
 
 from mauka.area.profile import get_area_profile
-from mauka.cli.database import create_cli_engine
+from mauka.database import create_configured_engine
 from mauka.geo import FloatArray, Point
 from mauka.scan.demographics import estimate_population, get_population_source
 
@@ -76,13 +76,13 @@ def count_ward_residents(city: City, pin: shapely.Point, radius_m: int) -> float
 def compare_estimates(session: Session, city: City, radius_m: int) -> FloatArray:
     """Return a row per pin: the estimate, its minimum and its maximum over the ward figure."""
     ratios = []
-    for pin in sample_pins(city):
-        lat, lng = city.origin.to_lat_lng(pin.x, pin.y)
-        area = get_area_profile(lat, lng)
-        ward_residents = count_ward_residents(city, pin, radius_m)
+    for offset in sample_pins(city):
+        pin = Point(*city.origin.to_lat_lng(offset.x, offset.y))
+        area = get_area_profile(pin)
+        ward_residents = count_ward_residents(city, offset, radius_m)
         if area is None or ward_residents is None:
             continue
-        people = estimate_population(session, area, lat, lng, radius_m, 0).demographics
+        people = estimate_population(session, area, pin, radius_m, 0).demographics
         estimates = [people.population, people.population_min, people.population_max]
         ratios.append(np.divide(estimates, ward_residents * area.state.growth_since_2011))
     return np.array(ratios).reshape(-1, 3)
@@ -103,7 +103,7 @@ def evaluate_population(data_directory: Path) -> None:
     if not paths:
         raise SystemExit(f"{data_directory / 'wards'} holds no .geojson file.")
     cities = {path.stem: read_city(path) for path in paths}
-    with Session(create_cli_engine()) as session:
+    with Session(create_configured_engine()) as session:
         source = get_population_source(session)
         if source is None:
             raise SystemExit("No population grid is loaded. Run seed-reference-data.")
@@ -111,7 +111,9 @@ def evaluate_population(data_directory: Path) -> None:
         print("| City | Radius | Pins | Median error | Median ratio | Range holds ward figure |")
         print("|---|---|---|---|---|---|")
         for radius_m in RADII_M:
-            ratios = {name: compare_estimates(session, c, radius_m) for name, c in cities.items()}
+            ratios = {
+                name: compare_estimates(session, city, radius_m) for name, city in cities.items()
+            }
             ratios["all"] = np.concatenate(list(ratios.values()))
             for name, city_ratios in ratios.items():
                 print(format_row(name, radius_m, city_ratios))

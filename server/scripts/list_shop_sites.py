@@ -1,26 +1,27 @@
 """Print every operating shop in the DATABASE_URL database as JSON, for `npm run evaluate`."""
 
 import json
+from typing import Any
 
-from sqlmodel import Session, any_, col, func, not_, select
+from sqlalchemy import Select, any_, func, not_, select
+from sqlmodel import col
 
-from mauka.cli.database import create_cli_engine
+from mauka.database import create_configured_engine
 from mauka.tables.map_data import MapImport, Shop
 
 
 def list_shop_sites() -> None:
     """Order the shops by a hash of their id, so that any prefix is a repeatable random sample."""
-    query = (
-        select(Shop, MapImport.region)
-        .join(MapImport, col(MapImport.id) == any_(col(Shop.import_ids)))
+    query: Select[Any] = (
+        select(
+            col(MapImport.region), col(Shop.id), col(Shop.category), col(Shop.lat), col(Shop.lng)
+        )
+        .join_from(Shop, MapImport, col(MapImport.id) == any_(col(Shop.import_ids)))
         .where(not_(col(Shop.is_closed)))
         .order_by(func.md5(Shop.id))
     )
-    with Session(create_cli_engine()) as session:
-        sites = [
-            {"region": region, **shop.model_dump(include={"id", "category", "lat", "lng"}, warnings=False)}
-            for shop, region in session.exec(query)
-        ]
+    with create_configured_engine().connect() as connection:
+        sites = [row._asdict() for row in connection.execute(query)]
     print(json.dumps(sites))
 
 

@@ -65,6 +65,20 @@ def test_env_file_saved_on_windows_is_read(env_file):
     assert get_settings().database_url == "postgresql:///mauka"
 
 
+def test_env_file_in_utf16_names_the_expected_encoding(env_file):
+    env_file.write_text("DATABASE_URL=postgresql:///mauka", encoding="utf-16")
+
+    with pytest.raises(CommandError, match="Save it as UTF-8"):
+        get_settings()
+
+
+def test_infinite_refresh_interval_is_named(env_file):
+    env_file.write_text("DATABASE_URL=postgresql:///mauka\nLOAN_REFRESH_HOURS=inf")
+
+    with pytest.raises(CommandError, match="LOAN_REFRESH_HOURS is invalid"):
+        get_settings()
+
+
 def test_migrations_match_the_tables(migrated_engine):
     config = Config(ALEMBIC_INI_PATH)
     with migrated_engine.connect() as connection:

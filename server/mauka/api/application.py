@@ -27,7 +27,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     """Open no connection here, so that the server starts while the database is down."""
     filter_uvicorn_logs()
     # Reads the bundled area files now, rather than during the first scan.
-    get_area_profile(WARM_UP_PIN.lat, WARM_UP_PIN.lng)
+    get_area_profile(WARM_UP_PIN)
     yield
     app.state.session_pool.engine.dispose()
 

@@ -33,8 +33,8 @@ async def parse_optional_pin(
     return Point(lat, lng)
 
 
-def require_area_profile(lat: float, lng: float) -> AreaProfile:
-    area = get_area_profile(lat, lng)
+def require_area_profile(pin: Point) -> AreaProfile:
+    area = get_area_profile(pin)
     if area is None:
         raise ApiError(ErrorCode.OUTSIDE_INDIA, "lat and lng lie outside India.")
     return area

@@ -13,7 +13,7 @@ from sqlalchemy.exc import DBAPIError, OperationalError
 from starlette.exceptions import HTTPException
 
 from mauka.api.schemas.errors import ErrorCode, ErrorResponse
-from mauka.scan.demographics import PopulationNotLoadedError
+from mauka.errors import NO_SCHEMA_MESSAGE
 
 logger = logging.getLogger(__name__)
 
@@ -46,6 +46,11 @@ class ApiError(Exception):
         self.message = message
 
 
+def build_unseeded_error(data_name: str) -> ApiError:
+    message = f"The database has no {data_name}. Run `python -m mauka seed-reference-data`."
+    return ApiError(ErrorCode.DATABASE_UNAVAILABLE, message)
+
+
 def build_error_response(
     code: ErrorCode,
     message: str,
@@ -72,8 +77,7 @@ async def handle_http_exception(_request: Request, error: HTTPException) -> JSON
 
 async def handle_database_error(_request: Request, error: DBAPIError) -> JSONResponse:
     if isinstance(error.orig, UndefinedTable):
-        message = "The database has no schema. Run `python -m mauka migrate`."
-        return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, message)
+        return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, NO_SCHEMA_MESSAGE)
     if not isinstance(error, OperationalError) and not error.connection_invalidated:
         raise error
     # An operational error describes the connection or the server, and quotes no parameter.
@@ -81,14 +85,8 @@ async def handle_database_error(_request: Request, error: DBAPIError) -> JSONRes
     return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, UNAVAILABLE_MESSAGE)
 
 
-async def handle_missing_population(_request: Request, _error: Exception) -> JSONResponse:
-    message = "The database has no population grid. Run `python -m mauka seed-reference-data`."
-    return build_error_response(ErrorCode.DATABASE_UNAVAILABLE, message)
-
-
 def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(DBAPIError)(handle_database_error)
-    app.exception_handler(PopulationNotLoadedError)(handle_missing_population)

@@ -1,4 +1,4 @@
-"""Lends database sessions to requests, which queue for them in the event loop.
+"""Provides database sessions to requests, which queue for them in the event loop.
 
 Requests that queued in SQLAlchemy's pool would occupy every thread, while the requests that
 hold the connections need a thread to finish.
@@ -30,7 +30,7 @@ class SessionPool:
 
     @asynccontextmanager
     async def open_session(self) -> AsyncIterator[Session]:
-        async with self.hold_slot():
+        async with self.acquire_slot():
             session = Session(self.engine)
             try:
                 yield session
@@ -42,7 +42,7 @@ class SessionPool:
                 await run_in_threadpool(session.close)
 
     @asynccontextmanager
-    async def hold_slot(self) -> AsyncIterator[None]:
+    async def acquire_slot(self) -> AsyncIterator[None]:
         """One failure to connect fails the whole queue, so that the timeouts do not add up."""
         queued_at_s = time.monotonic()
         try:

@@ -4,6 +4,8 @@ import math
 
 import numpy as np
 
+from mauka.geo import get_circle_area_km2
+
 # The factors from an estimate to the ends of its range at 1 km, at each density per km².
 # They widen in the countryside, where the grid cannot tell a village from the fields around it.
 LOG_DENSITIES = np.log([500, 8_000])
@@ -13,10 +15,6 @@ UPPER_FACTORS = (4, 2)
 RADIUS_EXPONENT = -0.22
 # An empty cell of the grid is no proof that nobody lives there.
 MIN_UPPER_DENSITY = 25
-
-
-def get_circle_area_km2(radius_m: int) -> float:
-    return math.pi * (radius_m / 1000) ** 2
 
 
 def get_population_range(population: int, radius_m: int) -> tuple[int, int]:

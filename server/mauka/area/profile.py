@@ -6,8 +6,8 @@ from functools import cache
 import numpy as np
 
 from mauka.area.grid import Window
-from mauka.area.lookup import find_state, load_state_grid
 from mauka.area.settlements import TIERS_BY_LEVEL, get_urban_level
+from mauka.area.state_grid import find_state, load_state_grid
 from mauka.area.states import State, load_states
 from mauka.enums import AreaTier
 from mauka.geo import FloatArray, Point
@@ -38,16 +38,15 @@ class AreaProfile:
     urban_share: float
 
 
-def get_area_profile(lat: float, lng: float) -> AreaProfile | None:
+def get_area_profile(pin: Point) -> AreaProfile | None:
     """Return None outside India."""
-    state = find_state(lat, lng)
+    state = find_state(pin)
     if state is None:
         return None
-    origin = Point(lat, lng)
-    level = get_urban_level(origin)
+    level = get_urban_level(pin)
     urban_share = interpolate_level(level, URBAN_SHARES)
     sector_weights = np.array([1 - urban_share, urban_share])
-    spending = float(get_state_spending(origin) @ sector_weights)
+    spending = float(get_state_spending(pin) @ sector_weights)
     national_spending = float(sector_weights @ (NATIONAL_RURAL_SPENDING, NATIONAL_URBAN_SPENDING))
     state_factor = (spending / national_spending) ** COST_ELASTICITY
     cost_index = interpolate_level(level, BASE_COST_INDEXES) * state_factor
@@ -65,10 +64,10 @@ def interpolate_level(level: float, values: tuple[float, ...]) -> float:
     return float(np.interp(level, range(len(values)), values))
 
 
-def get_state_spending(origin: Point) -> FloatArray:
+def get_state_spending(pin: Point) -> FloatArray:
     """Return rural and urban spending, averaged over the nearby states by distance."""
-    window = Window.around(origin, BLEND_RADIUS_M)
-    cell_weights = np.maximum(BLEND_RADIUS_M - window.get_distances_m(origin), 0)
+    window = Window.around(pin, BLEND_RADIUS_M)
+    cell_weights = np.maximum(BLEND_RADIUS_M - window.get_distances_m(pin), 0)
     state_numbers = load_state_grid()[window.slices]
     spending = load_spending_table()
     weights = np.bincount(state_numbers.ravel(), cell_weights.ravel(), len(spending) + 1)[1:]
@@ -78,4 +77,6 @@ def get_state_spending(origin: Point) -> FloatArray:
 
 @cache
 def load_spending_table() -> FloatArray:
-    return np.array([(s.rural_spending, s.urban_spending) for s in load_states()], np.float64)
+    return np.array(
+        [(state.rural_spending, state.urban_spending) for state in load_states()], np.float64
+    )

@@ -30,9 +30,9 @@ class Settlements:
     radii_m: FloatArray
     levels: FloatArray
 
-    def get_relative_distances(self, origin: Point) -> FloatArray:
-        """Return each town's distance from `origin` as a multiple of the town's radius."""
-        east_m, north_m = origin.to_offset(self.lats, self.lngs)
+    def get_relative_distances(self, pin: Point) -> FloatArray:
+        """Return each town's distance from `pin` as a multiple of the town's radius."""
+        east_m, north_m = pin.to_offset(self.lats, self.lngs)
         return np.sqrt(east_m**2 + north_m**2) / self.radii_m
 
 
@@ -50,15 +50,15 @@ def load_settlements() -> Settlements:
     )
 
 
-def get_urban_level(origin: Point) -> float:
-    """Return a value from 0 (rural) to 3 (metro) that changes continuously with `origin`."""
+def get_urban_level(pin: Point) -> float:
+    """Return a value from 0 (rural) to 3 (metro) that changes continuously with `pin`."""
     settlements = load_settlements()
-    fade = (FADE_END - settlements.get_relative_distances(origin)) / (FADE_END - FADE_START)
+    fade = (FADE_END - settlements.get_relative_distances(pin)) / (FADE_END - FADE_START)
     return float(np.max(settlements.levels * fade.clip(0, 1)))
 
 
-def is_in_million_city(lat: float, lng: float) -> bool:
+def is_in_million_city(pin: Point) -> bool:
     """Return whether the location is in the built-up area of a city of a million people."""
     settlements = load_settlements()
-    is_inside = settlements.get_relative_distances(Point(lat, lng)) <= 1
+    is_inside = settlements.get_relative_distances(pin) <= 1
     return bool(np.any(is_inside & (settlements.populations >= MILLION)))

@@ -4,7 +4,7 @@ import csv
 from dataclasses import dataclass
 from functools import cache
 
-from mauka.area.bundled_files import STATES_PATH
+from mauka.bundled_files import ALTERNATE_NAME_SEPARATOR, STATES_PATH
 
 AGE_BANDS = ("0-14", "15-24", "25-34", "35-44", "45-59", "60+")
 
@@ -15,6 +15,7 @@ class State:
 
     code: str
     name: str
+    alternate_names: tuple[str, ...]
     population_2011: int
     population_2026: int
     rural_spending: int
@@ -38,6 +39,7 @@ def parse_state(row: dict[str, str]) -> State:
     return State(
         code=row["code"],
         name=row["name"],
+        alternate_names=tuple(row["alternate_names"].split(ALTERNATE_NAME_SEPARATOR)),
         population_2011=int(row["population_2011"]),
         population_2026=int(row["population_2026"]),
         rural_spending=int(row["rural_spending"]),

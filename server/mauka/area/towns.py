@@ -4,10 +4,8 @@ import csv
 from dataclasses import dataclass
 from functools import cache
 
-from mauka.area.bundled_files import TOWNS_PATH
+from mauka.bundled_files import ALTERNATE_NAME_SEPARATOR, TOWNS_PATH
 from mauka.enums import AreaTier, LocalityKind
-
-ALTERNATE_NAME_SEPARATOR = "|"
 
 
 @dataclass(frozen=True)

@@ -3,13 +3,8 @@
 from typing import Annotated
 
 import typer
-from sqlalchemy import Engine
-from sqlmodel import Session
 
-from mauka.cli.database import create_cli_engine
 from mauka.errors import CommandError
-from mauka.importer.download import create_progress, get_source_fingerprint
-from mauka.importer.osm.regions import has_real_import, is_imported
 
 
 def import_osm(
@@ -30,23 +25,25 @@ def import_osm(
     """Import shops, points of interest and localities from OpenStreetMap extracts."""
     if len(sources) > 1 and (region or is_sample):
         raise CommandError(f"--region and --sample take one SOURCE, but got {len(sources)}.")
-    engine = create_cli_engine()
+    from mauka.importer.osm.layers import preload_gdal
+
+    # GDAL loads in another process while this one imports the modules below.
+    preload_gdal()
+    from mauka.database import create_configured_engine
+    from mauka.importer.osm.regions import SAMPLE_REFUSED_MESSAGE, has_real_import, is_imported
+    from mauka.importer.osm.run import format_summary, import_source
+    from mauka.importer.sources import create_progress, get_source_fingerprint
+
+    engine = create_configured_engine()
     # This also reports an unusable database before a long download and read.
-    with Session(engine) as session:
-        has_real_data = has_real_import(session)
+    with engine.connect() as connection:
+        has_real_data = has_real_import(connection)
     for source in sources:
         if is_sample and has_real_data:
-            print("The database holds real map data, so sample data is not loaded.")
+            print(SAMPLE_REFUSED_MESSAGE)
         elif should_skip_unchanged and is_imported(engine, get_source_fingerprint(source)):
             print(f"{source} is already imported.")
         else:
-            run_import(engine, source, region, is_sample)
-
-
-def run_import(engine: Engine, source: str, region: str | None, is_sample: bool) -> None:
-    # Imported here so that skipping a source does not wait for SciPy and Shapely to load.
-    from mauka.importer.osm.run import format_summary, import_source
-
-    with create_progress() as progress:
-        result = import_source(engine, source, progress, region, is_sample)
-    print(format_summary(result))
+            with create_progress() as progress:
+                result = import_source(engine, source, progress, region, is_sample)
+            print(format_summary(result))

@@ -3,12 +3,6 @@
 from typing import Annotated
 
 import typer
-from sqlmodel import Session
-
-from mauka.cli.database import create_cli_engine
-from mauka.importer.datasets import describe_dataset, is_dataset_loaded
-from mauka.importer.download import create_progress, get_file_name
-from mauka.tables.population import DatasetName
 
 # The publishers' file names start with these.
 LABELS_BY_PREFIX = {
@@ -30,9 +24,16 @@ def import_population(
     ] = False,
 ) -> None:
     """Replace the population grid with rasters of people per cell, in EPSG:4326."""
-    label = label or get_default_label(sources[0])
+    from sqlmodel import Session
+
+    from mauka.database import create_configured_engine
+    from mauka.importer.datasets import describe_dataset, is_dataset_loaded
+    from mauka.importer.sources import create_progress, get_file_name
+    from mauka.tables.population import DatasetName
+
+    label = label or get_default_label(get_file_name(sources[0]))
     dataset = describe_dataset(DatasetName.IMPORTED_POPULATION, label, sources)
-    with Session(create_cli_engine()) as session:
+    with Session(create_configured_engine()) as session:
         # This also reports an unusable database before a long download.
         if is_dataset_loaded(session, dataset) and should_skip_unchanged:
             print("The population grid is already imported.")
@@ -47,7 +48,7 @@ def import_population(
     print(f'Imported {population:,} people, credited as "{label}".')
 
 
-def get_default_label(source: str) -> str:
-    file_name = get_file_name(source).lower()
+def get_default_label(file_name: str) -> str:
+    file_name = file_name.lower()
     labels = (label for prefix, label in LABELS_BY_PREFIX.items() if file_name.startswith(prefix))
     return next(labels, DEFAULT_LABEL)

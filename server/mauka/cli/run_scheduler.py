@@ -4,17 +4,16 @@ import logging
 from contextlib import suppress
 from datetime import UTC
 
-from mauka.cli.database import create_cli_engine
 from mauka.errors import CommandError
-from mauka.settings import get_settings
 
 
 def run_scheduler() -> None:
     """Reload the loan table from LOAN_TABLE_SOURCE now, then every LOAN_REFRESH_HOURS."""
-    # Imported here so that the other commands start without APScheduler.
     from apscheduler.schedulers.blocking import BlockingScheduler
 
+    from mauka.database import create_configured_engine
     from mauka.loans.refresh import schedule_loan_refresh
+    from mauka.settings import get_settings
 
     settings = get_settings()
     if settings.loan_table_source is None:
@@ -23,7 +22,10 @@ def run_scheduler() -> None:
     logging.getLogger("mauka").setLevel(logging.INFO)
     scheduler = BlockingScheduler(timezone=UTC)
     schedule_loan_refresh(
-        scheduler, create_cli_engine(), settings.loan_table_source, settings.loan_refresh_hours
+        scheduler,
+        create_configured_engine(),
+        settings.loan_table_source,
+        settings.loan_refresh_hours,
     )
     with suppress(KeyboardInterrupt):
         scheduler.start()

@@ -16,7 +16,7 @@ def read_brands(session: Session, pin: Point | None) -> list[FranchiseBrand]:
     outlets_by_brand_id: dict[str, list[Outlet]] = defaultdict(list)
     for outlet in find_outlets(session, pin) if pin else ():
         outlets_by_brand_id[outlet.brand_id].append(outlet)
-    is_million_city = pin is not None and is_in_million_city(pin.lat, pin.lng)
+    is_million_city = pin is not None and is_in_million_city(pin)
     brands = []
     for row in session.exec(select(Brand).order_by(Brand.id)):
         brand = FranchiseBrand(**row.model_dump(), outlets=outlets_by_brand_id[row.id])

@@ -7,11 +7,9 @@ from sqlmodel import Session, delete
 
 from mauka.api.schemas.base import ApiModel
 from mauka.api.schemas.franchise import BrandTerms
-from mauka.area.bundled_files import DATA_DIRECTORY
+from mauka.bundled_files import BRANDS_PATH
 from mauka.enums import Category
 from mauka.tables.brands import Brand
-
-BRANDS_PATH = DATA_DIRECTORY / "brands.json"
 
 
 class OutletRule(ApiModel):
@@ -32,10 +30,9 @@ def load_catalogue() -> tuple[CatalogueBrand, ...]:
     return TypeAdapter(tuple[CatalogueBrand, ...]).validate_json(BRANDS_PATH.read_bytes())
 
 
-def seed_brands(session: Session) -> int:
-    """Replace the brand table's rows with the catalogue, without committing; return the count."""
+def seed_brands(session: Session) -> None:
+    """Replace the brand table's rows with the catalogue, without committing."""
     brands = [Brand.model_validate(brand) for brand in load_catalogue()]
     session.exec(delete(Brand))
     session.add_all(brands)
     session.flush()
-    return len(brands)

@@ -6,9 +6,10 @@ from sqlalchemy import Integer, Select, cast, func, select
 from sqlmodel import Session, col
 
 from mauka.api.schemas.franchise import Outlet, OutletSweep
-from mauka.geo import Point, build_radius_filter, build_squared_distance
+from mauka.geo import Point
 from mauka.scan.coverage import find_coverage, is_circle_covered
 from mauka.tables.map_data import Shop
+from mauka.tables.spatial import build_radius_filter, build_squared_distance
 
 SWEEP_RADIUS_M = 10_000
 
@@ -34,7 +35,7 @@ def find_outlets(session: Session, pin: Point, brand_id: str | None = None) -> l
 
 
 def sweep_outlets(session: Session, pin: Point, brand_id: str | None) -> OutletSweep:
-    coverage = find_coverage(session, pin.lat, pin.lng)
+    coverage = find_coverage(session, pin)
     return OutletSweep(
         outlets=find_outlets(session, pin, brand_id),
         radius_m=SWEEP_RADIUS_M,

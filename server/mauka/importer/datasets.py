@@ -3,7 +3,7 @@
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session
 
-from mauka.importer.download import get_source_fingerprint
+from mauka.importer.sources import get_source_fingerprint
 from mauka.tables.population import Dataset, DatasetName
 
 

@@ -13,8 +13,8 @@ from sqlmodel import Session, col, delete
 from mauka.area.population_tiles import encode_tiles
 from mauka.errors import CommandError
 from mauka.importer.datasets import record_dataset
-from mauka.importer.download import open_source
 from mauka.importer.population_raster import Raster, merge_rasters, read_raster
+from mauka.importer.sources import open_source
 from mauka.tables.population import Dataset, PopulationTile
 
 COPY_TILES_SQL = "COPY population_tile (tile_index, dataset_name, cells) FROM STDIN (FORMAT BINARY)"

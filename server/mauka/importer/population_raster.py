@@ -12,8 +12,8 @@ from numpy.typing import NDArray
 from scipy import sparse
 
 from mauka.area.grid import CELLS_PER_DEGREE, GRID_NORTH, GRID_SHAPE, GRID_WEST
-from mauka.area.lookup import OUTSIDE_INDIA, load_state_grid
 from mauka.area.population_tiles import PopulationCells
+from mauka.area.state_grid import OUTSIDE_INDIA, load_state_grid
 from mauka.errors import CommandError
 from mauka.geo import FloatArray
 

@@ -3,8 +3,8 @@
 from sqlalchemy import Engine, insert, text
 from sqlmodel import Session, col, delete
 
-from mauka.area.bundled_files import LOAN_TABLES_PATH, POPULATION_GRID_PATH, TOWNS_PATH
 from mauka.area.towns import load_towns
+from mauka.bundled_files import LOAN_TABLES_PATH, POPULATION_GRID_PATH, TOWNS_PATH
 from mauka.franchise.catalogue import seed_brands
 from mauka.importer.datasets import describe_dataset, is_dataset_loaded, record_dataset
 from mauka.loans.repository import replace_loan_tables

@@ -10,7 +10,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlmodel import Session
 
 from mauka.errors import CommandError
-from mauka.importer.download import open_source
+from mauka.importer.sources import open_source
 from mauka.loans.repository import replace_loan_tables
 from mauka.loans.table_file import read_loan_table_file
 

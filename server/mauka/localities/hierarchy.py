@@ -10,9 +10,9 @@ from sqlalchemy import ARRAY, ColumnElement, Float, Select, bindparam, func
 from sqlmodel import Session, col
 
 from mauka.api.schemas.localities import AddressedLocality
-from mauka.area.lookup import get_state_names
+from mauka.area.state_grid import get_state_names
 from mauka.enums import LocalityKind
-from mauka.geo import Point, build_location
+from mauka.geo import Point
 from mauka.localities.duplicates import MIN_CROSS_SOURCE_DISTANCE_M, merge_duplicates
 from mauka.localities.rows import (
     MAX_RADIUS_M,
@@ -23,6 +23,7 @@ from mauka.localities.rows import (
     select_rows,
 )
 from mauka.tables.localities import IS_URBAN, LocalityRecord
+from mauka.tables.spatial import build_location
 
 # A major city is never part of another (Thane), and absorbs smaller towns in its radius.
 MAJOR_CITY_POPULATION = 1_000_000

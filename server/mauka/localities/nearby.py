@@ -6,12 +6,13 @@ from sqlalchemy import Select, func, union_all
 from sqlmodel import Session, col
 
 from mauka.api.schemas.localities import AddressedLocality
-from mauka.area.lookup import is_in_india
+from mauka.area.state_grid import is_in_india
 from mauka.enums import LocalityKind
-from mauka.geo import Point, build_box_filter, build_location
+from mauka.geo import Point
 from mauka.localities.hierarchy import ResolvedLocality, resolve_localities
 from mauka.localities.rows import MIN_RADIUS_M, read_rows, select_rows
 from mauka.tables.localities import IS_URBAN, LocalityRecord
+from mauka.tables.spatial import build_box_filter, build_location
 
 # Larger kinds have their own quota, so that a zoomed-out map has labels too.
 NEIGHBOURHOOD_COUNT = 40

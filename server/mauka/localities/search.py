@@ -9,13 +9,18 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlmodel import Session, col
 
 from mauka.api.schemas.localities import AddressedLocality
-from mauka.area.states import load_states
 from mauka.enums import LocalityKind
-from mauka.geo import Point, build_radius_filter, build_squared_distance
+from mauka.geo import Point
 from mauka.localities.hierarchy import ResolvedLocality, get_row_states, resolve_localities
 from mauka.localities.rows import RADIUS_M, LocalityRow, read_rows, select_rows
 from mauka.localities.search_keys import build_phonetic_key, is_similar, normalise_name
+from mauka.localities.state_search import (
+    find_state_by_whole_name,
+    find_state_names,
+    list_town_names,
+)
 from mauka.tables.localities import IS_URBAN, LocalityRecord
+from mauka.tables.spatial import build_radius_filter, build_squared_distance
 
 MAX_RESULT_COUNT = 10
 # A locality may have a row from each source.
@@ -29,7 +34,8 @@ ALTERNATE_PREFIX_FACTOR = 0.5
 NEARBY_FACTOR = 2.5
 NEARBY_RADIUS_M = 40_000
 
-POSTAL_CODE_OR_COUNTRY = re.compile(r"\b\d{6}\b|,\s*india\s*$", re.IGNORECASE)
+# A leading "near", a postal code and a trailing country.
+IGNORED_WORDS = re.compile(r"^\s*near\s|\b\d{6}\b|,\s*india\s*$", re.IGNORECASE)
 MAX_QUALIFIER_COUNT = 3
 MAX_QUALIFIER_WORD_COUNT = 2
 MAX_QUALIFIER_TOWN_COUNT = 3
@@ -81,14 +87,24 @@ def find_rows(
     return rows
 
 
+def filter_by_state(rows: list[LocalityRow], state_names: set[str]) -> list[LocalityRow]:
+    row_states = get_row_states(rows)
+    return [row for row, name in zip(rows, row_states, strict=True) if name in state_names]
+
+
 def find_rows_in_state(
     session: Session, name: str, qualifier: str, pin: Point | None
 ) -> list[LocalityRow]:
-    key = normalise_name(qualifier)
-    names = {state.name for state in load_states() if normalise_name(state.name).startswith(key)}
-    rows = find_rows(session, name, pin, MAX_STATE_CANDIDATE_COUNT) if key and names else []
-    row_states = get_row_states(rows)
-    return [row for row, state_name in zip(rows, row_states, strict=True) if state_name in names]
+    state_names = find_state_names(qualifier)
+    rows = find_rows(session, name, pin, MAX_STATE_CANDIDATE_COUNT) if state_names else []
+    return filter_by_state(rows, state_names)
+
+
+def find_largest_towns(session: Session, state_name: str) -> list[LocalityRow]:
+    keys = [normalise_name(name) for name in list_town_names(state_name)[:MAX_RESULT_COUNT]]
+    is_match = match_lexemes(" | ".join(f"'{key}'" for key in keys))
+    rows = filter_by_state(read_rows(session, select_rows().where(is_match)), {state_name})
+    return [row for key in keys for row in rows if row.search_keys[0] == key]
 
 
 def find_rows_near_town(
@@ -130,6 +146,8 @@ def find_candidate_rows(
     session: Session, query: str, pin: Point | None
 ) -> Iterator[list[LocalityRow]]:
     """Yield the matches for each reading of `query`, from the most literal to the loosest."""
+    if state_name := find_state_by_whole_name(query):
+        yield find_largest_towns(session, state_name)
     name, *qualifiers = (part for part in query.split(",") if normalise_name(part))
     qualifiers = qualifiers[:MAX_QUALIFIER_COUNT]
     for qualifier in qualifiers:
@@ -156,7 +174,7 @@ def remove_repeated_labels(localities: list[ResolvedLocality]) -> list[ResolvedL
 
 def search_localities(session: Session, query: str, pin: Point | None) -> list[AddressedLocality]:
     """Return the best matches for `query`, favouring large localities and those near `pin`."""
-    query = POSTAL_CODE_OR_COUNTRY.sub("", query)
+    query = IGNORED_WORDS.sub("", query)
     if not normalise_name(query):
         return []
     rows = next(filter(None, find_candidate_rows(session, query, pin)), [])

@@ -7,7 +7,7 @@ from datetime import date
 import numpy as np
 from sqlmodel import Session, col, select
 
-from mauka.area.lookup import is_in_india
+from mauka.area.state_grid import is_in_india
 from mauka.geo import Point
 from mauka.tables.map_data import MapCoverage, MapImport
 
@@ -25,14 +25,14 @@ def get_cell_index(degrees: float) -> int:
     return math.floor(degrees / COVERAGE_CELL_SIZE_DEG)
 
 
-def find_coverage(session: Session, lat: float, lng: float) -> Coverage | None:
-    """Return the newest import that covers the point, or None when no import does."""
-    column_index = get_cell_index(lng)
+def find_coverage(session: Session, pin: Point) -> Coverage | None:
+    """Return the newest import that covers `pin`, or None when no import does."""
+    column_index = get_cell_index(pin.lng)
     row = session.exec(
         select(col(MapImport.data_date), col(MapImport.is_sample))
         .join(MapCoverage)
         .where(
-            MapCoverage.row_index == get_cell_index(lat),
+            MapCoverage.row_index == get_cell_index(pin.lat),
             MapCoverage.first_column_index <= column_index,
             MapCoverage.last_column_index >= column_index,
         )
@@ -54,8 +54,8 @@ def is_circle_covered(session: Session, centre: Point, radius_m: float) -> bool:
             MapCoverage.last_column_index >= west,
         )
     )
-    cell_indices = np.mgrid[south : north + 1, west : east + 1]
-    lats, lngs = (cell_indices + 0.5) * COVERAGE_CELL_SIZE_DEG
+    cell_indexes = np.mgrid[south : north + 1, west : east + 1]
+    lats, lngs = (cell_indexes + 0.5) * COVERAGE_CELL_SIZE_DEG
     is_missing = (np.hypot(*centre.to_offset(lats, lngs)) <= radius_m) & is_in_india(lats, lngs)
     for row_index, first, last in runs:
         is_missing[row_index - south, max(first - west, 0) : last - west + 1] = False

@@ -6,26 +6,22 @@ import numpy as np
 from sqlalchemy import ARRAY, Integer, any_, bindparam
 from sqlmodel import Session, col, select
 
+from mauka.api.errors import build_unseeded_error
 from mauka.api.schemas.scan import AgeBand, Demographics, PopulationCell
 from mauka.area.ages import get_age_shares
 from mauka.area.grid import CELL_SIZE_DEG, Window, get_cell_indexes
-from mauka.area.population_range import get_circle_area_km2, get_population_range
+from mauka.area.population_range import get_population_range
 from mauka.area.population_tiles import PopulationCells, decode_window, get_tile_indexes
 from mauka.area.profile import AreaProfile
-from mauka.geo import Point
+from mauka.geo import COORDINATE_DECIMALS, Point, get_circle_area_km2
 from mauka.tables.population import Dataset, DatasetName, PopulationTile
 
 DATASETS_BY_PRIORITY = (DatasetName.IMPORTED_POPULATION, DatasetName.BUNDLED_POPULATION)
-COORDINATE_DECIMALS = 6
 TILE_QUERY = (
     select(Dataset.name, Dataset.label, PopulationTile.tile_index, PopulationTile.cells)
     .join(Dataset, col(Dataset.name) == PopulationTile.dataset_name)
     .where(PopulationTile.tile_index == any_(bindparam("tile_indexes", type_=ARRAY(Integer))))
 )
-
-
-class PopulationNotLoadedError(Exception):
-    """No population grid covers the location, so `seed-reference-data` has not run."""
 
 
 @dataclass(frozen=True)
@@ -37,17 +33,16 @@ class PopulationEstimate:
 
 
 def estimate_population(
-    session: Session, area: AreaProfile, lat: float, lng: float, radius_m: int, buffer_m: int
+    session: Session, area: AreaProfile, pin: Point, radius_m: int, buffer_m: int
 ) -> PopulationEstimate:
     """Count the residents within `radius_m`, and list the cells up to `buffer_m` beyond it."""
-    origin = Point(lat, lng)
-    window = Window.around(origin, radius_m + buffer_m)
-    cells, source = read_window(session, window, origin)
-    population = round(float(np.sum(cells * window.get_circle_overlaps(origin, radius_m))))
-    is_in_reach = window.get_circle_overlaps(origin, radius_m + buffer_m) > 0
+    window = Window.around(pin, radius_m + buffer_m)
+    cells, source = read_window(session, window, pin)
+    population = round(float(np.sum(cells * window.get_circle_overlaps(pin, radius_m))))
+    is_listed = window.get_circle_overlaps(pin, radius_m + buffer_m) > 0
     return PopulationEstimate(
         demographics=build_demographics(area, population, radius_m),
-        cells=list_populated_cells(window, cells * is_in_reach),
+        cells=list_populated_cells(window, cells * is_listed),
         cell_size_deg=CELL_SIZE_DEG,
         source=source,
     )
@@ -59,18 +54,18 @@ def get_population_source(session: Session) -> str | None:
     return next((dataset.label for dataset in datasets if dataset), None)
 
 
-def read_window(session: Session, window: Window, origin: Point) -> tuple[PopulationCells, str]:
-    """Return the cells and label of the preferred grid that covers `origin`."""
+def read_window(session: Session, window: Window, pin: Point) -> tuple[PopulationCells, str]:
+    """Return the cells and label of the preferred grid that covers `pin`."""
     parameters = {"tile_indexes": get_tile_indexes(window)}
     records = session.connection().execute(TILE_QUERY, parameters).all()
     labels = {record.name: record.label for record in records}
-    row, column = get_cell_indexes(origin.lat, origin.lng)
-    for name in filter(labels.__contains__, DATASETS_BY_PRIORITY):
+    row, column = get_cell_indexes(pin.lat, pin.lng)
+    for name in DATASETS_BY_PRIORITY:
         tiles = {record.tile_index: record.cells for record in records if record.name == name}
         cells = decode_window(window, tiles)
         if not np.isnan(cells[row - window.rows.start, column - window.columns.start]):
             return np.nan_to_num(cells), labels[name]
-    raise PopulationNotLoadedError("No population grid is loaded. Run seed-reference-data.")
+    raise build_unseeded_error("population grid")
 
 
 def build_demographics(area: AreaProfile, population: int, radius_m: int) -> Demographics:

@@ -16,7 +16,7 @@ FULL_WEIGHT_PERCENTILE = 98
 # The activity that a weight of 1 needs at least, so that three village shops are not a market.
 MIN_FULL_WEIGHT_ACTIVITY = 10
 WEIGHT_DECIMALS = 2
-COORDINATE_DECIMALS = 5
+CELL_CENTRE_DECIMALS = 5
 
 ActivitySource = tuple[float, float, float]
 """Latitude, longitude and activity; one business has an activity of 1."""
@@ -59,7 +59,7 @@ def compute_heat_cells(
     divisor = max(np.percentile(activities, FULL_WEIGHT_PERCENTILE), MIN_FULL_WEIGHT_ACTIVITY)
     weights = np.minimum(activities / divisor, 1).round(WEIGHT_DECIMALS)
     lats, lngs = np.round(
-        pin.to_lat_lng(east_m[is_active], north_m[is_active]), COORDINATE_DECIMALS
+        pin.to_lat_lng(east_m[is_active], north_m[is_active]), CELL_CENTRE_DECIMALS
     )
     return [
         {"lat": lat, "lng": lng, "weight": weight}

@@ -11,9 +11,10 @@ from typing import Any
 from sqlalchemy import Row, select
 from sqlmodel import Session, col
 
-from mauka.geo import Point, build_radius_filter, build_squared_distance
+from mauka.geo import Point
 from mauka.scan.heat import ActivitySource, get_poi_activity
 from mauka.tables.map_data import PointOfInterest, Shop
+from mauka.tables.spatial import build_radius_filter, build_squared_distance
 
 BUFFER_M = 600
 

@@ -8,7 +8,6 @@ from sqlmodel import Session
 
 from mauka.api.schemas.scan import DataSources, ScanRequest, ScanResult
 from mauka.area.profile import AreaProfile
-from mauka.geo import Point
 from mauka.localities.nearby import find_nearby_localities
 from mauka.scan.coverage import find_coverage
 from mauka.scan.demographics import estimate_population
@@ -18,14 +17,14 @@ from mauka.scan.places import BUFFER_M, read_places
 
 def describe_location(session: Session, request: ScanRequest, area: AreaProfile) -> ScanResult:
     """Return the scan with its lists of places and heat cells empty."""
-    lat, lng, radius_m = request.lat, request.lng, request.radius_m
-    population = estimate_population(session, area, lat, lng, radius_m, BUFFER_M)
-    localities = find_nearby_localities(session, Point(lat, lng))
-    coverage = find_coverage(session, lat, lng)
+    pin, radius_m = request.pin, request.radius_m
+    population = estimate_population(session, area, pin, radius_m, BUFFER_M)
+    localities = find_nearby_localities(session, pin)
+    coverage = find_coverage(session, pin)
     return ScanResult(
         id=str(uuid.uuid4()),
-        lat=lat,
-        lng=lng,
+        lat=pin.lat,
+        lng=pin.lng,
         radius_m=radius_m,
         address=localities[0].address if localities else area.state.name,
         scanned_at=datetime.now(UTC).replace(microsecond=0),
@@ -54,7 +53,7 @@ def describe_location(session: Session, request: ScanRequest, area: AreaProfile)
 
 def build_scan_json(session: Session, request: ScanRequest, area: AreaProfile) -> bytes:
     """Return the whole `ScanResult` as JSON."""
-    pin = Point(request.lat, request.lng)
+    pin = request.pin
     result = describe_location(session, request, area).model_dump(mode="json", by_alias=True)
     places = read_places(session, pin, request.radius_m)
     result.update(

@@ -6,8 +6,8 @@ from sqlalchemy import ARRAY, Index, Text, column, func, text
 from sqlmodel import Field
 
 from mauka.enums import LocalityKind
-from mauka.geo import create_location_index
 from mauka.tables.map_data import ImportedPlace
+from mauka.tables.spatial import create_location_index
 
 # Literal SQL, since a prepared statement cannot match bound parameters to a partial index.
 IS_URBAN = text("kind IN ('city', 'town')")

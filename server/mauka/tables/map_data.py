@@ -10,7 +10,7 @@ from sqlalchemy import ARRAY, Integer, Text, text
 from sqlmodel import Field, SQLModel
 
 from mauka.enums import Category, PoiKind, PoiType
-from mauka.geo import create_location_index
+from mauka.tables.spatial import create_location_index
 
 
 class MapImport(SQLModel, table=True):

@@ -8,9 +8,9 @@ import tifffile
 import typer
 from numpy.typing import NDArray
 
-from mauka.area.bundled_files import POPULATION_GRID_PATH, STATE_GRID_PATH, TOWNS_PATH
 from mauka.area.grid import CELL_SIZE_DEG, GRID_NORTH, GRID_WEST, get_cell_indexes
-from mauka.area.lookup import OUTSIDE_INDIA
+from mauka.area.state_grid import OUTSIDE_INDIA
+from mauka.bundled_files import POPULATION_GRID_PATH, STATE_GRID_PATH, TOWNS_PATH
 from mauka.geo import FloatArray
 from scripts.build_population_grid import packages, territory
 from scripts.build_population_grid.people import build_population_grid

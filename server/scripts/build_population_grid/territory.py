@@ -7,7 +7,7 @@ from numpy.typing import NDArray
 from scipy import ndimage
 
 from mauka.area.grid import CELL_SIZE_DEG, GRID_SHAPE, Window, get_cell_indexes
-from mauka.area.lookup import OUTSIDE_INDIA
+from mauka.area.state_grid import OUTSIDE_INDIA
 from mauka.area.states import load_states
 from mauka.geo import FloatArray, Point
 from scripts.build_population_grid.packages import INDIA, NEIGHBOURS

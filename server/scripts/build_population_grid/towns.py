@@ -9,7 +9,7 @@ import numpy as np
 import pandas as pd
 from scipy.spatial import KDTree
 
-from mauka.area.towns import ALTERNATE_NAME_SEPARATOR
+from mauka.bundled_files import ALTERNATE_NAME_SEPARATOR
 from mauka.enums import AreaTier, LocalityKind
 from mauka.localities.search_keys import normalise_name
 

@@ -19,7 +19,7 @@ CITY_SECTORS_PATH = Path(__file__).with_name("city_sectors.csv")
 CENTRAL_DENSITY = 25_000
 DENSITY_EXPONENT = 0.15
 # Density falls as exp(-(distance / scale) ** 2), which is negligible at this many scales.
-PROFILE_REACH = 3
+PROFILE_CUTOFF = 3
 # A profile narrower than a cell would depend on where the cell's centre happens to fall.
 MIN_SCALE_M = CELL_SIZE_DEG * METRES_PER_DEGREE / 2
 # A town confined by water or a border becomes denser (at 0), wider (at 0.5), or some of each.
@@ -74,7 +74,7 @@ def build_profile(
 ) -> tuple[Window, FloatArray, FloatArray]:
     """Return a window, its relative densities, and its shares of dry land in the town's state."""
     scale_m = max(scale_m, MIN_SCALE_M)
-    window = Window.around(settlement.centre, PROFILE_REACH * scale_m)
+    window = Window.around(settlement.centre, PROFILE_CUTOFF * scale_m)
     profile = np.exp(-((window.get_distances_m(settlement.centre) / scale_m) ** 2))
     is_in_state = state_grid[window.slices] == settlement.state_number
     return window, profile, np.maximum(land_shares[window.slices], MIN_LAND_SHARE) * is_in_state

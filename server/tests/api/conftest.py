@@ -4,7 +4,7 @@ import pytest
 from mauka.area.grid import Window
 from mauka.area.population_tiles import CELL_DTYPE, TILE_SIZE, get_tile_indexes
 from mauka.tables.population import Dataset, DatasetName, PopulationTile
-from tests.api.builders import PIN, insert_rows
+from tests.builders import PIN, insert_rows
 
 
 @pytest.fixture

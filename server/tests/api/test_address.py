@@ -1,7 +1,7 @@
 import pytest
 
 from mauka.geo import Point
-from tests.api.builders import (
+from tests.builders import (
     PIN,
     build_bengaluru,
     build_locality,
@@ -65,7 +65,7 @@ def test_localities_after_the_first_are_nearest_first(client, session):
     assert names == ["Named", "Near", "Middle", "Far"]
 
 
-def test_dense_neighbourhoods_leave_room_for_larger_localities(client, session):
+def test_dense_neighbourhoods_do_not_exclude_larger_localities(client, session):
     neighbourhoods = (build_locality(f"Block {n}", "neighbourhood", n * 10) for n in range(200))
     insert_rows(session, *neighbourhoods, build_locality("Hoskote", "town", 20_000))
 

@@ -4,7 +4,7 @@ from fastapi.testclient import TestClient
 from mauka.api import limits
 from mauka.api.application import create_app
 from mauka.settings import Settings
-from tests.api.builders import SCAN_BODY, get_error
+from tests.builders import SCAN_BODY, get_error
 
 JSON_HEADERS = {"content-type": "application/json"}
 BROWSER_HEADERS = {"origin": "http://localhost:8081"}
@@ -43,8 +43,11 @@ def test_validation_message_names_the_field(client):
     assert response.json()["message"].startswith("body.radiusM: ")
 
 
-def test_unknown_path_and_method_have_error_codes(client):
+def test_unknown_path_has_an_error_code(client):
     assert get_error(client.get("/unknown")) == (404, "not_found")
+
+
+def test_wrong_method_has_an_error_code(client):
     assert get_error(client.get("/scan")) == (405, "invalid_request")
 
 

@@ -11,8 +11,8 @@ from mauka.api.application import create_app
 from mauka.scan import places
 from mauka.settings import Settings
 from mauka.tables.map_data import PointOfInterest, Shop
-from tests.api.builders import SCAN_BODY, build_poi, build_shop, fetch_scan, get_error, insert_rows
 from tests.api.database_proxy import DatabaseProxy
+from tests.builders import SCAN_BODY, build_poi, build_shop, fetch_scan, get_error, insert_rows
 
 pytestmark = pytest.mark.usefixtures("population_grid")
 

@@ -1,7 +1,4 @@
-from datetime import date
-
-from mauka.tables.map_data import MapImport
-from tests.api.builders import insert_rows
+from tests.builders import insert_map_import
 
 
 def test_empty_database_is_healthy_and_has_no_dates(client):
@@ -14,15 +11,10 @@ def test_empty_database_is_healthy_and_has_no_dates(client):
 
 
 def test_lists_each_region_with_its_data_date(client, session):
-    insert_rows(
-        session,
-        MapImport(
-            region="pune", source_fingerprint="", data_date=date(2026, 6, 1), is_sample=False
-        ),
-    )
+    insert_map_import(session)
 
     assert client.get("/health").json()["mapRegions"] == [
-        {"region": "pune", "dataDate": "2026-06-01", "isSample": False}
+        {"region": "city", "dataDate": "2026-05-06", "isSample": False}
     ]
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from mauka.scan.heat import compute_heat_cells, get_poi_activity
-from tests.api.builders import PIN
+from tests.builders import PIN
 
 
 def build_sources(east_m, north_m, business_count):

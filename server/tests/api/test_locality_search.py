@@ -1,7 +1,7 @@
 import pytest
 
 from mauka.geo import Point
-from tests.api.builders import (
+from tests.builders import (
     build_bengaluru,
     build_locality,
     fetch_addresses,
@@ -43,6 +43,9 @@ def test_finds_a_city_by_any_spelling(client, two_cities, query):
         "Indiranagar, Bengaluru, Karnataka 560038, India",
         "Indiranagar, Karnataka",
         "Indiranagar, Ben",
+        "Indiranagar KA",
+        "Indiranagar, कर्नाटक",
+        "Near Indiranagar, Bengaluru",
         "इन्दिरा नगर, बेंगलुरु",
     ],
 )

@@ -11,7 +11,7 @@ from benchmarks.environment import (
     wait_until_serving,
 )
 from mauka.api.routers import localities
-from tests.api.builders import get_error
+from tests.builders import get_error
 
 PARAMETERS = {"query": "Koramangala", "lat": "12.9361", "lng": "77.6223"}
 

@@ -1,11 +1,7 @@
-from datetime import date
-
 import pytest
 
 from mauka.api.schemas.scan import ScanResult
-from mauka.scan.coverage import get_cell_index
-from mauka.tables.map_data import MapCoverage, MapImport
-from tests.api.builders import (
+from tests.builders import (
     PIN,
     SCAN_BODY,
     build_bengaluru,
@@ -13,6 +9,7 @@ from tests.api.builders import (
     build_shop,
     fetch_scan,
     get_error,
+    insert_map_import,
     insert_rows,
 )
 
@@ -110,22 +107,11 @@ def test_unmapped_location_has_people_and_no_map_date(client):
 
 
 def test_data_sources_describe_the_import_that_covers_the_pin(client, session):
-    row, column = get_cell_index(PIN.lat), get_cell_index(PIN.lng)
-    data_date = date(2026, 11, 2)
-    insert_rows(
-        session,
-        MapImport(id=1, region="a", source_fingerprint="", data_date=data_date, is_sample=True),
-    )
-    insert_rows(
-        session,
-        MapCoverage(
-            import_id=1, row_index=row, first_column_index=column, last_column_index=column
-        ),
-    )
+    insert_map_import(session, is_sample=True)
 
     sources = fetch_scan(client)["dataSources"]
 
-    assert (sources["mapDataDate"], sources["isSample"]) == ("2026-11-02", True)
+    assert (sources["mapDataDate"], sources["isSample"]) == ("2026-05-06", True)
 
 
 def test_response_is_gzipped(client):

@@ -1,11 +1,7 @@
-from datetime import date
-
 import pytest
 
 from mauka.franchise.catalogue import seed_brands
-from mauka.scan.coverage import get_cell_index
-from mauka.tables.map_data import MapCoverage, MapImport
-from tests.api.builders import PIN, build_shop, get_error, insert_rows
+from tests.builders import PIN, build_shop, get_error, insert_map_import, insert_rows
 
 METRO = {"lat": PIN.lat, "lng": PIN.lng}
 TOWN = {"lat": 21.938, "lng": 86.728}
@@ -66,21 +62,7 @@ def test_sweep_without_map_data_has_no_date(client):
 
 @pytest.mark.parametrize(("cell_radius", "expected"), [(2, False), (10, True)])
 def test_sweep_says_whether_map_data_covers_all_10_km(client, session, cell_radius, expected):
-    data_date = date(2026, 5, 6)
-    insert_rows(
-        session,
-        MapImport(id=1, region="city", source_fingerprint="", data_date=data_date, is_sample=False),
-    )
-    runs = (
-        MapCoverage(
-            import_id=1,
-            row_index=get_cell_index(PIN.lat) + row_offset,
-            first_column_index=get_cell_index(PIN.lng) - cell_radius,
-            last_column_index=get_cell_index(PIN.lng) + cell_radius,
-        )
-        for row_offset in range(-cell_radius, cell_radius + 1)
-    )
-    insert_rows(session, *runs)
+    insert_map_import(session, cell_radius)
     sweep = fetch_sweep(client)
     assert (sweep["mapDataDate"], sweep["isFullyCovered"]) == ("2026-05-06", expected)
 

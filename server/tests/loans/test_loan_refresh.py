@@ -6,7 +6,7 @@ from apscheduler.events import EVENT_JOB_EXECUTED
 from apscheduler.schedulers.background import BackgroundScheduler
 from sqlmodel import Session
 
-from mauka.area.bundled_files import LOAN_TABLES_PATH
+from mauka.bundled_files import LOAN_TABLES_PATH
 from mauka.cli import run_scheduler
 from mauka.database import create_database_engine
 from mauka.errors import CommandError
@@ -36,40 +36,40 @@ def read_stored_table(engine):
 
 
 @pytest.fixture
-def path(engine, tmp_path):
+def table_path(engine, tmp_path):
     """A valid table with one scheme, beside a database that holds the bundled table."""
     seed_bundled_table(engine)
-    path = tmp_path / "loans.json"
-    path.write_text(format_table({"maxAmount": 75_000}), encoding="utf-8")
-    return path
+    table_path = tmp_path / "loans.json"
+    table_path.write_text(format_table({"maxAmount": 75_000}), encoding="utf-8")
+    return table_path
 
 
-def test_file_replaces_the_table(engine, path):
-    refresh_loan_tables(engine, str(path))
+def test_file_replaces_the_table(engine, table_path):
+    refresh_loan_tables(engine, str(table_path))
     tables = read_stored_table(engine)
     assert str(tables.as_of) == "2027-04-01"
     assert [scheme.max_amount for scheme in tables.schemes] == [75_000]
 
 
-def test_url_replaces_the_table(engine, path, server_url):
-    refresh_loan_tables(engine, f"{server_url}/{path.name}")
-    assert read_stored_table(engine) == read_loan_table_file(path)
+def test_url_replaces_the_table(engine, table_path, server_url):
+    refresh_loan_tables(engine, f"{server_url}/{table_path.name}")
+    assert read_stored_table(engine) == read_loan_table_file(table_path)
 
 
-def test_seeding_keeps_the_operators_table(engine, path):
-    refresh_loan_tables(engine, str(path))
+def test_seeding_keeps_the_operators_table(engine, table_path):
+    refresh_loan_tables(engine, str(table_path))
     seed_bundled_table(engine)
-    assert read_stored_table(engine) == read_loan_table_file(path)
+    assert read_stored_table(engine) == read_loan_table_file(table_path)
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16"])
 def test_table_saved_on_windows_reads_the_same(tmp_path, encoding):
-    path = tmp_path / "loans.json"
-    path.write_text(LOAN_TABLES_PATH.read_text("utf-8"), encoding=encoding, newline="\r\n")
-    assert read_loan_table_file(path) == BUNDLED_TABLES
+    table_path = tmp_path / "loans.json"
+    table_path.write_text(LOAN_TABLES_PATH.read_text("utf-8"), encoding=encoding, newline="\r\n")
+    assert read_loan_table_file(table_path) == BUNDLED_TABLES
 
 
-def test_failed_download_keeps_the_table(engine, path, server_url, caplog):
+def test_failed_download_keeps_the_table(engine, table_path, server_url, caplog):
     refresh_loan_tables(engine, f"{server_url}/missing.json")
     assert read_stored_table(engine) == BUNDLED_TABLES
     assert "HTTP 404" in caplog.text
@@ -89,33 +89,33 @@ def test_failed_download_keeps_the_table(engine, path, server_url, caplog):
         (format_table({"officialSite": "javascript:go()"}).encode(), "schemes.0.officialSite"),
     ],
 )
-def test_invalid_table_keeps_the_current_one(engine, path, caplog, content, message):
-    path.write_bytes(content)
-    refresh_loan_tables(engine, str(path))
+def test_invalid_table_keeps_the_current_one(engine, table_path, caplog, content, message):
+    table_path.write_bytes(content)
+    refresh_loan_tables(engine, str(table_path))
     assert read_stored_table(engine) == BUNDLED_TABLES
     assert message in caplog.text
 
 
-def test_database_failure_is_logged(path, database_url, caplog):
-    refresh_loan_tables(create_database_engine(f"{database_url}_absent"), str(path))
+def test_database_failure_is_logged(table_path, database_url, caplog):
+    refresh_loan_tables(create_database_engine(f"{database_url}_absent"), str(table_path))
     assert "Kept the current loan table" in caplog.text
 
 
-def test_scheduler_loads_at_start_and_repeats(engine, path):
+def test_scheduler_loads_at_start_and_repeats(engine, table_path):
     scheduler = BackgroundScheduler()
     events = queue.Queue()
     scheduler.add_listener(events.put, EVENT_JOB_EXECUTED)
-    schedule_loan_refresh(scheduler, engine, str(path), interval_hours=6)
+    schedule_loan_refresh(scheduler, engine, str(table_path), interval_hours=6)
     scheduler.start()
     events.get(timeout=JOB_TIMEOUT_S)
     [job] = scheduler.get_jobs()
     scheduler.shutdown()
-    assert read_stored_table(engine) == read_loan_table_file(path)
+    assert read_stored_table(engine) == read_loan_table_file(table_path)
     assert job.trigger.interval.total_seconds() == 6 * 3600
 
 
 def test_scheduler_without_a_source_names_the_setting(database_url, monkeypatch):
     settings = Settings(database_url=database_url, loan_table_source=None)
-    monkeypatch.setattr(run_scheduler, "get_settings", lambda: settings)
+    monkeypatch.setattr("mauka.settings.get_settings", lambda: settings)
     with pytest.raises(CommandError, match="LOAN_TABLE_SOURCE is not set"):
         run_scheduler.run_scheduler()

@@ -2,7 +2,7 @@ import json
 
 import pytest
 
-from mauka.area.bundled_files import LOAN_TABLES_PATH
+from mauka.bundled_files import LOAN_TABLES_PATH
 from mauka.loans.repository import replace_loan_tables
 from mauka.loans.table_file import read_loan_table_file
 
@@ -75,6 +75,9 @@ def test_at_least_ten_states_have_a_scheme():
     assert len({scheme.state_code for scheme in SCHEMES.values()} - {None}) >= 10
 
 
-def test_scheme_that_is_not_open_says_why():
+def test_stand_up_india_has_ended():
     assert SCHEMES["stand-up-india"].status == "ended"
+
+
+def test_scheme_that_is_not_open_has_a_status_note():
     assert all(scheme.status_note for scheme in SCHEMES.values() if scheme.status != "open")

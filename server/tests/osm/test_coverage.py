@@ -3,11 +3,12 @@ from datetime import date
 import pytest
 
 from mauka.geo import Point
+from mauka.importer.osm.coverage import MIN_CLUSTER_SITE_COUNT
 from mauka.scan.coverage import Coverage, find_coverage, is_circle_covered
 from tests.osm.tiny_map import ORIGIN, build_node
 
 MYSURU = Point(12.3, 76.65)
-SHOPS = [build_node("shop=bakery", index * 50) for index in range(3)]
+SHOPS = [build_node("shop=bakery", index * 50) for index in range(MIN_CLUSTER_SITE_COUNT)]
 
 
 def build_village_grid(radius_km, origin=ORIGIN):
@@ -21,7 +22,9 @@ def build_village_grid(radius_km, origin=ORIGIN):
 
 @pytest.fixture
 def get_coverage(session):
-    return lambda east_m, origin=ORIGIN: find_coverage(session, *origin.to_lat_lng(east_m, 0))
+    return lambda east_m, origin=ORIGIN: find_coverage(
+        session, Point(*origin.to_lat_lng(east_m, 0))
+    )
 
 
 def test_pin_among_the_places_has_the_data_date(import_map, get_coverage):
@@ -40,9 +43,14 @@ def test_fields_between_villages_are_covered(import_map, get_coverage):
 
 
 @pytest.mark.parametrize("tags", ["shop=bakery", "railway=station", "place=city|name=Mysuru"])
-def test_stray_node_covers_neither_its_city_nor_the_way_there(import_map, get_coverage, tags):
+def test_outlier_covers_neither_its_city_nor_the_land_between(import_map, get_coverage, tags):
     import_map(*SHOPS, build_node(tags, origin=MYSURU))
     assert (get_coverage(0, MYSURU), get_coverage(0, Point(12.64, 77.15))) == (None, None)
+
+
+def test_every_place_of_a_tiny_file_is_covered(import_map, get_coverage):
+    import_map(*SHOPS[:2], build_node("shop=bakery", origin=MYSURU))
+    assert None not in (get_coverage(0), get_coverage(0, MYSURU))
 
 
 def test_small_header_box_is_covered_where_it_has_no_places(import_map, get_coverage):

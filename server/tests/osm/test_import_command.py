@@ -1,8 +1,7 @@
-import pytest
-from typer.testing import CliRunner
+from functools import partial
 
-from mauka.__main__ import app
-from mauka.cli import import_osm
+import pytest
+
 from mauka.errors import CommandError
 from tests.osm.tiny_map import build_node
 
@@ -10,14 +9,8 @@ BAKERY = build_node("shop=bakery|name=Iyengar")
 
 
 @pytest.fixture
-def run_import(engine, monkeypatch):
-    monkeypatch.setattr(import_osm, "create_cli_engine", lambda: engine)
-
-    def invoke_command(*arguments):
-        command = ["import-osm", *map(str, arguments)]
-        return CliRunner().invoke(app, command, catch_exceptions=False).output
-
-    return invoke_command
+def run_import(run_command):
+    return partial(run_command, "import-osm")
 
 
 def test_summary_gives_the_date_and_the_counts(run_import, write_map):

@@ -27,6 +27,18 @@ def test_file_saved_on_windows_gives_the_same_extract(tmp_path):
     assert read_extract(windows_path, print) == read_extract(clean_path, print)
 
 
+@pytest.mark.parametrize("file_name", ["map", "map.txt", "new!map #1.osm", "map.zip"])
+def test_file_name_does_not_affect_the_read(read_map, file_name):
+    assert len(read_map(BAKERY, file_name=file_name).shops) == 1
+
+
+def test_utf16_file_names_the_expected_encoding(tmp_path):
+    path = tmp_path / "city.osm"
+    path.write_text(VALID_XML, encoding="utf-16")
+    with pytest.raises(CommandError, match="in UTF-8"):
+        read_extract(path, print)
+
+
 def test_editor_file_with_unsorted_and_negative_ids_is_read(read_map):
     shops = [build_node("shop=bakery", id=9), build_node("shop=gift", 50, id=-2)]
     assert len(read_map(*shops, build_outline("shop=shoes", 10, 100, id=-3)).shops) == 3
@@ -86,6 +98,15 @@ def test_bad_file_gives_one_line_and_keeps_the_earlier_import(
 def test_absent_file_is_named(tmp_path, import_file):
     with pytest.raises(CommandError, match="absent.osm is not a file"):
         import_file(tmp_path / "absent.osm")
+
+
+@pytest.mark.parametrize(
+    ("source", "expected_message"),
+    [(".", "not a file"), ("~no-such-user/a.osm", "not a file"), ("http://[", "not a valid URL")],
+)
+def test_unusable_source_is_refused(import_file, source, expected_message):
+    with pytest.raises(CommandError, match=expected_message):
+        import_file(source)
 
 
 def test_objects_keep_their_tags_across_batches(read_map, monkeypatch):

@@ -105,7 +105,7 @@ def test_sample_is_refused_beside_real_data(import_map, get_shop_names):
 
 
 @pytest.fixture
-def after_table_write(monkeypatch):
+def add_table_write_hook(monkeypatch):
     """Run a function inside the import's transaction, after each table is written."""
 
     def install_hook(hook):
@@ -116,23 +116,23 @@ def after_table_write(monkeypatch):
 
 
 def test_interrupt_during_the_write_keeps_the_earlier_import(
-    import_map, get_shop_names, after_table_write
+    import_map, get_shop_names, add_table_write_hook
 ):
     def raise_interrupt():
         raise KeyboardInterrupt
 
     import_map(WEST)
-    after_table_write(raise_interrupt)
+    add_table_write_hook(raise_interrupt)
     with pytest.raises(KeyboardInterrupt):
         import_map(EAST)
     assert get_shop_names() == ["West"]
 
 
 def test_readers_see_the_earlier_import_until_the_commit(
-    import_map, get_shop_names, after_table_write
+    import_map, get_shop_names, add_table_write_hook
 ):
     import_map(WEST)
     snapshots = []
-    after_table_write(lambda: snapshots.append(get_shop_names()))
+    add_table_write_hook(lambda: snapshots.append(get_shop_names()))
     import_map(EAST)
     assert snapshots == [["West"]] * 3

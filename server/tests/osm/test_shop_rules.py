@@ -49,6 +49,9 @@ def test_every_category_has_a_tag():
     ("tags", "expected"),
     [
         ("shop=vacant", "other"),
+        ("shop=Vacant", "other"),
+        ("shop=disused", "other"),
+        ("shop=gift|name=उपहार|name:en=Uphaar (Closed)", "gifts"),
         ("shop=vacant|disused:shop=bakery", "bakery"),
         ("disused:shop=clothes", "clothes"),
         ("disused:amenity=restaurant", "restaurant"),
@@ -88,6 +91,11 @@ def test_name_is_stored_as_written(import_map, get_shop_names, name):
 
 def test_english_name_is_preferred(read_node):
     assert read_node("shop=bakery|name=ಬೇಕರಿ|name:en=Bakery").shops[0].name == "Bakery"
+
+
+@pytest.mark.parametrize("tags", ["name:kn=ಬೇಕರಿ", "name=ಬೇಕರಿ|name:en= "])
+def test_local_name_is_used_without_an_english_one(read_node, tags):
+    assert read_node(f"shop=bakery|{tags}").shops[0].name == "ಬೇಕರಿ"
 
 
 def test_hours_brand_and_survey_are_recorded(read_node):

@@ -2,11 +2,12 @@ import numpy as np
 import pytest
 
 from mauka.area.ages import get_age_shares
-from mauka.area.lookup import get_state_names, is_in_india
 from mauka.area.profile import get_area_profile
 from mauka.area.settlements import is_in_million_city
+from mauka.area.state_grid import get_state_names, is_in_india
 from mauka.area.states import load_states
 from mauka.area.towns import load_towns
+from mauka.geo import Point
 
 BENGALURU = (12.974, 77.640)
 PRAYAGRAJ = (25.456, 81.836)
@@ -58,12 +59,12 @@ FOREIGN_PINS = {
 @pytest.mark.parametrize("name", INDIAN_PINS)
 def test_pin_in_india_has_its_state(name):
     lat, lng, state_code = INDIAN_PINS[name]
-    assert get_area_profile(lat, lng).state.code == state_code
+    assert get_area_profile(Point(lat, lng)).state.code == state_code
 
 
 @pytest.mark.parametrize("name", FOREIGN_PINS)
 def test_pin_outside_india_has_no_profile(name):
-    assert get_area_profile(*FOREIGN_PINS[name]) is None
+    assert get_area_profile(Point(*FOREIGN_PINS[name])) is None
 
 
 def test_points_are_tested_in_bulk():
@@ -89,40 +90,42 @@ def test_every_state_has_a_town_and_every_town_a_state():
     ],
 )
 def test_tier_follows_the_class_of_the_town(pin, tier):
-    assert get_area_profile(*pin).tier == tier
+    assert get_area_profile(Point(*pin)).tier == tier
 
 
 @pytest.mark.parametrize("field", ["cost_index", "spending_index"])
 def test_index_rises_with_the_tier(field):
     pins = (BUNDELKHAND_FIELDS, BARIPADA, PRAYAGRAJ, BENGALURU)
-    indexes = [getattr(get_area_profile(*pin), field) for pin in pins]
+    indexes = [getattr(get_area_profile(Point(*pin)), field) for pin in pins]
     assert indexes == sorted(set(indexes))
 
 
 def test_cost_index_is_continuous_from_delhi_into_rural_uttar_pradesh():
     step_deg = 0.001
-    cost_indexes = [get_area_profile(28.6, lng).cost_index for lng in np.arange(77.2, 78, step_deg)]
+    cost_indexes = [
+        get_area_profile(Point(28.6, lng)).cost_index for lng in np.arange(77.2, 78, step_deg)
+    ]
     assert max(cost_indexes) - min(cost_indexes) > 0.6
     assert np.abs(np.diff(cost_indexes)).max() < 0.025
 
 
 def test_million_city_is_told_from_a_smaller_town():
-    assert is_in_million_city(*BENGALURU)
-    assert not is_in_million_city(*BARIPADA)
+    assert is_in_million_city(Point(*BENGALURU))
+    assert not is_in_million_city(Point(*BARIPADA))
 
 
 def test_age_shares_sum_to_one():
     for lat, lng, _ in INDIAN_PINS.values():
-        assert sum(get_age_shares(get_area_profile(lat, lng)).values()) == pytest.approx(1)
+        assert sum(get_age_shares(get_area_profile(Point(lat, lng))).values()) == pytest.approx(1)
 
 
 def test_age_shares_are_older_than_the_census():
-    area = get_area_profile(*BENGALURU)
+    area = get_area_profile(Point(*BENGALURU))
     shares = get_age_shares(area)
     assert shares["0-14"] < area.state.urban_age_shares[0] / 100
     assert shares["60+"] > area.state.urban_age_shares[-1] / 100
 
 
 def test_countryside_has_more_children_than_a_city_of_its_state():
-    bhopal = get_age_shares(get_area_profile(23.234, 77.404))
-    assert get_age_shares(get_area_profile(*BUNDELKHAND_FIELDS))["0-14"] > bhopal["0-14"]
+    bhopal = get_age_shares(get_area_profile(Point(23.234, 77.404)))
+    assert get_age_shares(get_area_profile(Point(*BUNDELKHAND_FIELDS)))["0-14"] > bhopal["0-14"]

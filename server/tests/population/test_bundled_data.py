@@ -6,12 +6,13 @@ import tifffile
 from fastapi.testclient import TestClient
 
 from mauka.api.application import create_app
-from mauka.area.bundled_files import POPULATION_GRID_PATH
-from mauka.area.lookup import load_state_grid
+from mauka.area.state_grid import load_state_grid
 from mauka.area.states import load_states
+from mauka.bundled_files import POPULATION_GRID_PATH
 from mauka.database import create_database_engine, create_temporary_database
 from mauka.importer.reference_data import seed_reference_data
 from mauka.settings import Settings, get_settings
+from tests.builders import fetch_addresses
 
 TOWN_PINS = {
     "Leh": (34.164, 77.585),
@@ -39,19 +40,19 @@ def seeded_client():
             yield client
 
 
-def scan_population(client, lat, lng):
+def fetch_population(client, lat, lng):
     response = client.post("/scan", json={"lat": lat, "lng": lng, "radiusM": 1000})
     return response.json()["demographics"]["population"]
 
 
 @pytest.mark.parametrize("name", TOWN_PINS)
 def test_remote_town_has_people(seeded_client, name):
-    assert scan_population(seeded_client, *TOWN_PINS[name]) > 3000
+    assert fetch_population(seeded_client, *TOWN_PINS[name]) > 3000
 
 
 @pytest.mark.parametrize("name", EMPTY_PINS)
 def test_open_country_has_few_people(seeded_client, name):
-    assert scan_population(seeded_client, *EMPTY_PINS[name]) < 1000
+    assert fetch_population(seeded_client, *EMPTY_PINS[name]) < 1000
 
 
 @pytest.mark.parametrize(
@@ -68,6 +69,19 @@ def test_open_country_has_few_people(seeded_client, name):
 def test_town_is_found_by_old_and_new_names(seeded_client, query, expected_name):
     localities = seeded_client.get("/localities", params={"query": query}).json()
     assert localities[0]["name"] == expected_name
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_address"),
+    [
+        ("karnataka", "Bengaluru, Karnataka"),
+        ("Orissa", "Bhubaneswar, Odisha"),
+        ("बिहार", "Patna, Bihar"),
+        ("Punjab, India", "Ludhiana, Punjab"),
+    ],
+)
+def test_state_name_lists_its_largest_city_first(seeded_client, query, expected_address):
+    assert fetch_addresses(seeded_client, query=query)[0] == expected_address
 
 
 def test_each_state_holds_its_projected_population():

@@ -5,11 +5,11 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from mauka.api.errors import ApiError
 from mauka.area.grid import CELL_SIZE_DEG, Window
 from mauka.area.population_range import get_population_range
 from mauka.area.population_tiles import TILE_SIZE
 from mauka.geo import METRES_PER_DEGREE, Point
-from mauka.scan.demographics import PopulationNotLoadedError
 from tests.population.rasters import CORNER, offset_by_cells, write_raster
 
 RADII_M = st.sampled_from([500, 1000, 2000, 3000])
@@ -25,31 +25,31 @@ def even_grid(run_import, tmp_path):
     )
 
 
-def test_circle_on_a_cell_corner_takes_its_share_of_each_cell(even_grid, estimate_at):
-    demographics = estimate_at(CORNER, 500).demographics
+def test_circle_on_a_cell_corner_takes_its_share_of_each_cell(even_grid, estimate_residents):
+    demographics = estimate_residents(CORNER, 500).demographics
     assert demographics.population == 7854
     assert demographics.density_per_km2 == 10_000
 
 
-def test_cells_cover_the_radius_and_the_buffer(even_grid, estimate_at):
-    cells = estimate_at(CORNER, 1000, 600).cells
+def test_cells_cover_the_radius_and_the_buffer(even_grid, estimate_residents):
+    cells = estimate_residents(CORNER, 1000, 600).cells
     assert len(cells) == 16
     assert max(cell.lat for cell in cells) == pytest.approx(CORNER.lat + 1.5 * CELL_SIZE_DEG)
 
 
-def test_cells_keep_their_position_across_tile_edges(run_import, estimate_at, tmp_path):
+def test_cells_keep_their_position_across_tile_edges(run_import, estimate_residents, tmp_path):
     # CORNER is 8 cells north and west of a tile corner.
     tile_corner = offset_by_cells(TILE_SIZE / 2, TILE_SIZE / 2)
     north_west = offset_by_cells(-1, -1, tile_corner)
     run_import(write_raster(tmp_path / "four.tif", [[1, 2], [3, 4]], north_west))
-    cells = estimate_at(tile_corner).cells
+    cells = estimate_residents(tile_corner).cells
     quadrants = {(c.lat > tile_corner.lat, c.lng > tile_corner.lng): c.population for c in cells}
     assert quadrants == {(True, False): 1, (True, True): 2, (False, False): 3, (False, True): 4}
 
 
-def test_empty_database_raises(estimate_at):
-    with pytest.raises(PopulationNotLoadedError):
-        estimate_at(CORNER)
+def test_empty_database_raises(estimate_residents):
+    with pytest.raises(ApiError, match="no population grid"):
+        estimate_residents(CORNER)
 
 
 @settings(derandomize=True, deadline=None)

@@ -19,12 +19,12 @@ def test_second_seeding_rewrites_no_tile_or_town(engine, session):
 
 
 def test_imported_grid_survives_seeding_and_applies_within_its_extent(
-    engine, run_import, estimate_at, tmp_path
+    engine, run_import, estimate_residents, tmp_path
 ):
     run_import(write_raster(tmp_path / "people.tif", [[100, 100]]))
     seed_reference_data(engine)
-    assert estimate_at(offset_by_cells(0.5, 0.5)).demographics.population == 200
-    assert estimate_at(Point(12.974, 77.64)).source == BUNDLED_POPULATION_LABEL
+    assert estimate_residents(offset_by_cells(0.5, 0.5)).demographics.population == 200
+    assert estimate_residents(Point(12.974, 77.64)).source == BUNDLED_POPULATION_LABEL
 
 
 def test_seeding_replaces_bundled_towns_and_keeps_imported_ones(session):

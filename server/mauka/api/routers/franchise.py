@@ -27,7 +27,7 @@ def list_franchise_brands(
 ) -> list[FranchiseBrand]:
     """List the catalogue. With `lat` and `lng`, give the radii and outlets that apply there."""
     if pin is not None:
-        require_area_profile(pin.lat, pin.lng)
+        require_area_profile(pin)
     return read_brands(session, pin)
 
 
@@ -39,7 +39,8 @@ def list_franchise_outlets(
     brand: Annotated[str | None, Query(description="A brand's id. Default: all brands.")] = None,
 ) -> OutletSweep:
     """List the mapped outlets within 10 km, and say how far map data covers that circle."""
-    require_area_profile(lat, lng)
+    pin = Point(lat, lng)
+    require_area_profile(pin)
     if brand is not None and not has_brand(session, brand):
         raise ApiError(ErrorCode.NOT_FOUND, "brand is not an id from GET /franchise/brands.")
-    return sweep_outlets(session, Point(lat, lng), brand)
+    return sweep_outlets(session, pin, brand)

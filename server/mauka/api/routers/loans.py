@@ -3,8 +3,7 @@
 from fastapi import APIRouter
 
 from mauka.api.dependencies import SessionDependency
-from mauka.api.errors import ApiError
-from mauka.api.schemas.errors import ErrorCode
+from mauka.api.errors import build_unseeded_error
 from mauka.api.schemas.loans import LoanTables
 from mauka.loans.repository import read_loan_tables
 
@@ -16,6 +15,5 @@ def get_loan_tables(session: SessionDependency) -> LoanTables:
     """List the national and state loan schemes with their bands."""
     tables = read_loan_tables(session)
     if tables is None:
-        message = "The database has no loan table. Run `python -m mauka seed-reference-data`."
-        raise ApiError(ErrorCode.DATABASE_UNAVAILABLE, message)
+        raise build_unseeded_error("loan table")
     return tables

@@ -12,5 +12,5 @@ router = APIRouter()
 @router.post("/scan", response_model=ScanResult)
 def create_scan(request: ScanRequest, session: SessionDependency) -> Response:
     """Report the shops, places and people around a pin. The server stores nothing."""
-    area = require_area_profile(request.lat, request.lng)
+    area = require_area_profile(request.pin)
     return Response(build_scan_json(session, request, area), media_type="application/json")

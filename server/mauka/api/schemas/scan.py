@@ -8,6 +8,7 @@ from pydantic import Field
 from mauka.api.schemas.base import ApiModel
 from mauka.api.schemas.localities import Locality
 from mauka.enums import AreaTier, Category, PoiKind, PoiType
+from mauka.geo import Point
 
 RadiusM = Literal[500, 1000, 2000, 3000]
 
@@ -16,6 +17,10 @@ class ScanRequest(ApiModel):
     lat: float = Field(ge=-90, le=90)
     lng: float = Field(ge=-180, le=180)
     radius_m: RadiusM
+
+    @property
+    def pin(self) -> Point:
+        return Point(self.lat, self.lng)
 
 
 class OpeningHours(ApiModel):

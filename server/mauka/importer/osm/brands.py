@@ -23,6 +23,16 @@ def is_brand_name(brand: CatalogueBrand, name_words: str) -> bool:
     return compile_words(brand.outlet_rule.name_pattern).search(name_words) is not None
 
 
+def find_brand_id_by_whole_name(name_words: str) -> str | None:
+    """Match a shop of unknown trade. "Naturals" names two brands, so it matches neither."""
+    brand_ids = [
+        brand.id
+        for brand in load_catalogue()
+        if compile_words(brand.outlet_rule.name_pattern).fullmatch(name_words)
+    ]
+    return brand_ids[0] if len(brand_ids) == 1 else None
+
+
 def find_brand_id(tags: Tags, name_words: str, category: Category) -> str | None:
     wikidata_id = tags.get("brand:wikidata", "")
     if brand := get_brands_by_wikidata_id().get(wikidata_id):
@@ -35,4 +45,5 @@ def find_brand_id(tags: Tags, name_words: str, category: Category) -> str | None
             if is_brand_name(brand, name):
                 # Another Wikidata id means another brand with a similar name.
                 return None if wikidata_id and brand.outlet_rule.wikidata_id else brand.id
-    return None
+    has_no_trade = category is Category.OTHER and tags.get("shop") == "yes"
+    return find_brand_id_by_whole_name(name_words) if has_no_trade and not wikidata_id else None

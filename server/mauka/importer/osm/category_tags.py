@@ -100,6 +100,7 @@ CATEGORY_BY_TAG = {
 VAGUE_SHOP_VALUES = frozenset(
     {"yes", "kiosk", "repair", "farm", "variety_store", "department_store", "medical_supply"}
 )
+VACANT_SHOP_VALUES = frozenset({"vacant", "disused", "closed", "abandoned"})
 # `shop` values of objects that are not a shop; a mall is a POI.
 NON_SHOP_VALUES = frozenset({"no", "mall", "shopping_centre"})
 

@@ -7,8 +7,8 @@ from pathlib import Path
 
 from mauka.enums import LocalityKind, PoiKind
 from mauka.errors import CommandError
+from mauka.importer.osm.coverage import CellRun, find_covered_runs
 from mauka.importer.osm.features import Site, SkipCounts, Tags, iterate_features
-from mauka.importer.osm.footprint import CellRun, find_covered_runs
 from mauka.importer.osm.layers import Layer, start_layer_read
 from mauka.importer.osm.localities import LocalityPlace, build_locality
 from mauka.importer.osm.merging import merge_localities, merge_pois, merge_shops
@@ -41,12 +41,19 @@ def read_extract(path: Path, report_step: Callable[[str], None]) -> Extract:
     """Read the file at `path`. Raises CommandError if it is unreadable or has no place in India."""
     extract = Extract()
     where = build_feature_filter()
-    # The outlines take longer than the other two layers together.
-    with start_layer_read(path, "multipolygons", where) as receive_outlines:
-        for layer_name, step in (("points", "Reading nodes"), ("lines", "Reading open ways")):
-            report_step(step)
-            with start_layer_read(path, layer_name, where) as receive_layer:
-                add_layer(extract, receive_layer())
+    with (
+        start_layer_read(path, "multipolygons", where) as receive_outlines,
+        start_layer_read(path, "points", where) as receive_nodes,
+        start_layer_read(path, "lines", where) as receive_open_ways,
+    ):
+        report_step("Reading nodes")
+        # SciPy would load these on first use, but this process is idle now.
+        import scipy.ndimage
+        import scipy.spatial  # noqa: F401
+
+        add_layer(extract, receive_nodes())
+        report_step("Reading open ways")
+        add_layer(extract, receive_open_ways())
         report_step("Reading outlines")
         outlines = receive_outlines()
     add_layer(extract, outlines)

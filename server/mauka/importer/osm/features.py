@@ -7,14 +7,12 @@ import numpy as np
 import orjson
 import shapely
 
-from mauka.area.lookup import is_in_india
-from mauka.geo import METRES_PER_DEGREE
+from mauka.area.state_grid import is_in_india
+from mauka.geo import COORDINATE_DECIMALS, METRES_PER_DEGREE
 from mauka.importer.osm.layers import Layer
 
 Tags = dict[str, str]
 
-# About 0.1 m, which keeps scan responses short.
-COORDINATE_DECIMALS = 6
 # Bounds the memory that the geometries of a whole country would take.
 BATCH_SIZE = 20_000
 
@@ -47,17 +45,17 @@ def iterate_batch(
 ) -> Iterator[tuple[Site, Tags]]:
     batch_wkb = np.array(layer.geometries_wkb[start_index : start_index + BATCH_SIZE], dtype=object)
     geometries = shapely.from_wkb(batch_wkb, on_invalid="fix")
-    indices = np.flatnonzero(shapely.get_num_coordinates(geometries) > 0)
-    skip_counts.missing_nodes += len(geometries) - len(indices)
-    geometries = geometries[indices]
+    indexes = np.flatnonzero(shapely.get_num_coordinates(geometries) > 0)
+    skip_counts.missing_nodes += len(geometries) - len(indexes)
+    geometries = geometries[indexes]
     centroids = shapely.centroid(geometries)
     lats = shapely.get_y(centroids).round(COORDINATE_DECIMALS)
     lngs = shapely.get_x(centroids).round(COORDINATE_DECIMALS)
     areas_m2 = shapely.area(geometries) * METRES_PER_DEGREE**2 * np.cos(np.radians(lats))
     is_inside = is_in_india(lats, lngs)
     skip_counts.outside_india += int(np.count_nonzero(~is_inside))
-    indices += start_index
-    columns = (column[is_inside].tolist() for column in (indices, lats, lngs, areas_m2, geometries))
+    indexes += start_index
+    columns = (column[is_inside].tolist() for column in (indexes, lats, lngs, areas_m2, geometries))
     for index, lat, lng, area_m2, geometry in zip(*columns, strict=True):
         site = Site(layer.ids[index], lat, lng, area_m2, geometry if area_m2 > 0 else None)
         yield site, orjson.loads(layer.tags_json[index])

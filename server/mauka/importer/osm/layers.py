@@ -5,6 +5,7 @@ layers are read in parallel, while the parent shows progress and responds to an 
 """
 
 import multiprocessing
+import multiprocessing.forkserver
 import signal
 import sys
 import tempfile
@@ -25,6 +26,8 @@ ID_PREFIXES = {"points": "n", "lines": "w", "multipolygons": "r"}
 DISCARDED_WAY_LOG_TEXT = "nodes that could be found. Discarding it"
 # GDAL reports a missing timestamp as the Unix epoch.
 MISSING_DATE = date(1970, 1, 1)
+# GDAL's name for a local file. pyogrio parses a plain path as a URI, where "!" denotes an archive.
+WHOLE_FILE_PREFIX = "/vsisubfile/0,"
 
 if sys.platform == "win32":
     PROCESS_CONTEXT = multiprocessing.get_context("spawn")
@@ -43,6 +46,12 @@ class Layer:
     last_edit_date: date | None
     header_box: BoundingBox | None
     discarded_way_count: int
+
+
+def preload_gdal() -> None:
+    """Start loading GDAL in the fork server, which the first read would otherwise wait for."""
+    if sys.platform != "win32":
+        multiprocessing.forkserver.ensure_running()
 
 
 @contextmanager
@@ -89,9 +98,10 @@ def send_layer(
     except BrokenPipeError:
         # The parent was killed, so nothing waits for the result.
         return
-    except (DataSourceError, DataLayerError, UnicodeDecodeError) as error:
-        cause = str(error).partition(";")[0].rstrip(".")
-        sender.send(CommandError(f"{path.name} is not a complete .osm.pbf or .osm file: {cause}."))
+    except (DataSourceError, DataLayerError, UnicodeError) as error:
+        cause = str(error).replace(WHOLE_FILE_PREFIX, "").partition(";")[0].rstrip(".")
+        expected = "a complete .osm.pbf file, or uncompressed .osm file in UTF-8"
+        sender.send(CommandError(f"{path.name} is not {expected}: {cause}."))
 
 
 def read_layer(path: Path, layer_name: str, where: str, work_directory: Path) -> Layer:
@@ -105,13 +115,17 @@ def read_layer(path: Path, layer_name: str, where: str, work_directory: Path) ->
     options = {
         "CONFIG_FILE": str(CONFIG_PATH),
         # The fast node index needs ascending ids, which editors do not keep in the XML they save.
-        "USE_CUSTOM_INDEXING": path.suffix == ".pbf",
+        "USE_CUSTOM_INDEXING": path.suffix.lower() == ".pbf",
         # Keeps the node and way indexes on disk, which saves up to 200 MB for each process.
         "MAX_TMPFILE_SIZE": 0,
     }
-    bounds = pyogrio.read_info(path, layer=layer_name, **options)["total_bounds"]
+    gdal_path = f"{WHOLE_FILE_PREFIX}{path}"
+    bounds = None
+    # Reading the header opens the file again, so only one layer does it.
+    if layer_name == "multipolygons":
+        bounds = pyogrio.read_info(gdal_path, layer=layer_name, **options)["total_bounds"]
     metadata, _, geometries, values = pyogrio.raw.read(
-        path,
+        gdal_path,
         layer=layer_name,
         where=where,
         columns=["osm_id", "osm_way_id", "osm_timestamp", "all_tags"],

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from mauka.enums import LocalityKind
 from mauka.importer.osm.features import Site, Tags
-from mauka.importer.osm.tags import get_name, remove_accents
+from mauka.importer.osm.tags import INDIAN_LANGUAGE_CODES, get_name, remove_accents
 from mauka.localities.search_keys import build_search_keys
 
 KIND_BY_PLACE = {
@@ -21,7 +21,7 @@ KIND_BY_PLACE = {
 }
 # Names in English and the languages of India; a city has a hundred others.
 ALTERNATE_NAME_KEY_PATTERN = re.compile(
-    r"(?:(?:alt|old|official|short|loc)_)?name(?::(?:en|hi|as|bn|gu|kn|ml|mr|or|pa|ta|te|ur))?"
+    rf"(?:(?:alt|old|official|short|loc)_)?name(?::(?:en|{'|'.join(INDIAN_LANGUAGE_CODES)}))?"
 )
 # With or without digit grouping, and short enough for an integer column.
 POPULATION_PATTERN = re.compile(r"[0-9]{1,9}")

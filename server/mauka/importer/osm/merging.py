@@ -67,8 +67,9 @@ def merge_shops(shops: list[ShopPlace]) -> list[ShopPlace]:
     labels = [get_name_label(shop) for shop in shops]
     pairs = find_near_pairs(sites, labels, SAME_SHOP_DISTANCE_M)
     for outer, inner in find_containing_pairs(sites):
-        is_unnamed_shell = not shops[outer].name and shops[outer].category is shops[inner].category
-        if labels[outer] == labels[inner] or (is_unnamed_shell and not sites[inner].outline):
+        is_same_trade = shops[outer].category is shops[inner].category
+        is_unnamed_building = is_same_trade and not shops[outer].name
+        if labels[outer] == labels[inner] or (is_unnamed_building and not sites[inner].outline):
             pairs.append((outer, inner))
     kept_by_dropped = find_duplicates(pairs)
     for dropped_index, kept_index in kept_by_dropped.items():
@@ -103,7 +104,7 @@ def merge_poi_group(pois: list[PoiPlace], rule: MergeRule) -> list[PoiPlace]:
     pairs = find_near_pairs(sites, [get_name_label(poi) for poi in pois], rule.same_name_distance_m)
     if rule.part_distance_m:
         near_pairs = find_near_pairs(sites, [None] * len(sites), rule.part_distance_m)
-        pairs += [pair for pair in near_pairs if can_absorb(pois[pair[0]], pois[pair[1]])]
+        pairs += [pair for pair in near_pairs if can_merge_part(pois[pair[0]], pois[pair[1]])]
     kept_by_dropped = find_duplicates(pairs)
     for dropped_index, kept_index in kept_by_dropped.items():
         kept = pois[kept_index]
@@ -111,8 +112,8 @@ def merge_poi_group(pois: list[PoiPlace], rule: MergeRule) -> list[PoiPlace]:
     return [poi for index, poi in enumerate(pois) if index not in kept_by_dropped]
 
 
-def can_absorb(poi: PoiPlace, neighbour: PoiPlace) -> bool:
-    """A hospital absorbs an unnamed hospital building next door, but a clinic does not."""
+def can_merge_part(poi: PoiPlace, neighbour: PoiPlace) -> bool:
+    """An adjacent unnamed hospital building merges into a hospital, but not into a clinic."""
     is_comparable = poi.type is neighbour.type or poi.headcount >= neighbour.headcount
     return neighbour.is_part and is_comparable
 
@@ -122,15 +123,15 @@ def drop_nested_pois(pois: list[PoiPlace]) -> list[PoiPlace]:
     # The wholesalers inside a market stay, since each serves its own trades.
     if pois and pois[0].type is PoiType.SUPPLIER:
         return pois
-    nested_indices = set()
+    nested_indexes = set()
     for outer_index, inner_index in sorted(find_containing_pairs([poi.site for poi in pois])):
         outer, inner = pois[outer_index], pois[inner_index]
         if (outer.site.area_m2, inner_index) > (inner.site.area_m2, outer_index):
-            nested_indices.add(inner_index)
+            nested_indexes.add(inner_index)
             outer.headcount = max(outer.headcount, inner.headcount)
             if not outer.name and inner.name and not inner.is_part:
                 outer.name, outer.name_words, outer.is_part = inner.name, inner.name_words, False
-    return [poi for index, poi in enumerate(pois) if index not in nested_indices]
+    return [poi for index, poi in enumerate(pois) if index not in nested_indexes]
 
 
 def merge_localities(localities: list[LocalityPlace]) -> list[LocalityPlace]:

@@ -3,15 +3,13 @@
 from collections.abc import Hashable, Sequence
 
 import numpy as np
+import scipy
 import shapely
-from scipy.spatial import KDTree
 
-from mauka.geo import METRES_PER_DEGREE
+from mauka.geo import EARTH_RADIUS_M
 from mauka.importer.osm.features import Site
 
 IndexPair = tuple[int, int]
-
-EARTH_RADIUS_M = float(np.degrees(METRES_PER_DEGREE))
 
 
 def find_near_pairs(
@@ -22,18 +20,18 @@ def find_near_pairs(
         return []
     lats = np.radians([site.lat for site in sites])
     lngs = np.radians([site.lng for site in sites])
-    # A fourth axis puts sites with different labels out of each other's reach.
+    # A fourth axis puts sites with different labels more than `distance_m` apart.
     index_by_label: dict[Hashable, int] = {}
-    label_indices = [index_by_label.setdefault(label, len(index_by_label)) for label in labels]
+    label_indexes = [index_by_label.setdefault(label, len(index_by_label)) for label in labels]
     coordinates = np.column_stack(
         [
             EARTH_RADIUS_M * np.cos(lats) * np.cos(lngs),
             EARTH_RADIUS_M * np.cos(lats) * np.sin(lngs),
             EARTH_RADIUS_M * np.sin(lats),
-            2 * distance_m * np.array(label_indices),
+            2 * distance_m * np.array(label_indexes),
         ]
     )
-    pairs = KDTree(coordinates).query_pairs(distance_m, output_type="ndarray")
+    pairs = scipy.spatial.KDTree(coordinates).query_pairs(distance_m, output_type="ndarray")
     return [(first, second) for first, second in pairs.tolist()]
 
 

@@ -2,12 +2,13 @@
 
 import re
 
-from sqlalchemy import Engine
-from sqlmodel import Session, col, select
+from sqlalchemy import Connection, Engine
+from sqlmodel import col, select
 
-from mauka.importer.download import get_file_name
+from mauka.importer.sources import get_file_name
 from mauka.tables.map_data import MapImport
 
+SAMPLE_REFUSED_MESSAGE = "The database holds real map data, so sample data is not loaded."
 # A version (Geofabrik's -latest and -260131, a date, a browser's " (1)") and the file extension.
 FILE_NAME_SUFFIX_PATTERN = re.compile(
     r"(?:[-_](?:latest|\d{6}|\d{8}|\d{4}-\d\d-\d\d))?(?:\.osm)?(?: \(\d+\))?(?:\.(?:osm|pbf|xml))?$"
@@ -21,10 +22,10 @@ def get_region_name(source: str) -> str:
 
 def is_imported(engine: Engine, source_fingerprint: str) -> bool:
     query = select(MapImport.id).where(MapImport.source_fingerprint == source_fingerprint)
-    with Session(engine) as session:
-        return session.exec(query).first() is not None
+    with engine.connect() as connection:
+        return connection.execute(query).first() is not None
 
 
-def has_real_import(session: Session) -> bool:
+def has_real_import(connection: Connection) -> bool:
     query = select(MapImport.id).where(col(MapImport.is_sample).is_(False))
-    return session.exec(query).first() is not None
+    return connection.execute(query).first() is not None

@@ -6,10 +6,10 @@ from datetime import date
 from rich.progress import Progress
 from sqlalchemy import Engine
 
-from mauka.importer.download import get_source_fingerprint, open_source
 from mauka.importer.osm.extract import READ_STEP_COUNT, Extract, read_extract
 from mauka.importer.osm.regions import get_region_name
 from mauka.importer.osm.store import store_extract
+from mauka.importer.sources import get_source_fingerprint, open_source
 from mauka.tables.map_data import MapImport
 
 

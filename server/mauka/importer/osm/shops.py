@@ -15,6 +15,7 @@ from mauka.importer.osm.category_tags import (
     CATEGORY_BY_CUISINE,
     CATEGORY_BY_TAG,
     NON_SHOP_VALUES,
+    VACANT_SHOP_VALUES,
     VAGUE_SHOP_VALUES,
     VALUES_BY_KEY,
 )
@@ -43,7 +44,7 @@ class ShopPlace:
 
 def build_shop(site: Site, tags: Tags, name_words: str) -> ShopPlace | None:
     """Return the operating or closed shop that `tags` describe, or None."""
-    if tags.get("shop") == "vacant":
+    if not VACANT_SHOP_VALUES.isdisjoint(get_values(tags, "shop")):
         category: Category | None = find_former_category(tags, name_words) or Category.OTHER
         is_closed = True
     elif category := find_category(tags, name_words):

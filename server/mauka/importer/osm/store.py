@@ -11,9 +11,9 @@ from sqlalchemy import Engine
 from sqlmodel import Session, select
 
 from mauka.errors import CommandError
+from mauka.importer.osm.coverage import CellRun
 from mauka.importer.osm.extract import Extract
-from mauka.importer.osm.footprint import CellRun
-from mauka.importer.osm.regions import has_real_import
+from mauka.importer.osm.regions import SAMPLE_REFUSED_MESSAGE, has_real_import
 from mauka.importer.osm.rows import build_table_rows
 from mauka.importer.osm.table_writer import ImportIds, write_table
 from mauka.tables.map_data import MapImport
@@ -42,8 +42,8 @@ def store_extract(engine: Engine, extract: Extract, map_import: MapImport) -> bo
         driver_connection = session.connection().connection.driver_connection
         cursor = cast(psycopg.Connection[Any], driver_connection).cursor()
         cursor.execute(LOCK_SQL)
-        if map_import.is_sample and has_real_import(session):
-            raise CommandError("The database holds real map data, so sample data is not loaded.")
+        if map_import.is_sample and has_real_import(session.connection()):
+            raise CommandError(SAMPLE_REFUSED_MESSAGE)
         earlier_imports = {cast(int, row.id): row for row in session.exec(select(MapImport))}
         session.add(map_import)
         session.flush()

@@ -10,15 +10,15 @@ from mauka.importer.osm.merging import SAME_SHOP_DISTANCE_M
 from mauka.importer.osm.rows import TableRows
 
 CREATE_STAGED_SQL = "CREATE TEMPORARY TABLE staged AS SELECT {columns} FROM {table} WITH NO DATA"
-DELETE_RELEASED_ROWS_SQL = """
+DELETE_UNREFERENCED_ROWS_SQL = """
     DELETE FROM {table} WHERE import_ids <> '{{}}' AND import_ids <@ {removed}
 """
-RELEASE_SHARED_ROWS_SQL = """
+REMOVE_IMPORT_IDS_SQL = """
     UPDATE {table} SET import_ids = ARRAY(SELECT unnest(import_ids) EXCEPT SELECT unnest({removed}))
     WHERE import_ids && {removed}
 """
 # Another region may hold the same place under another id, as when a node has become an outline.
-ADOPT_STORED_IDS_SQL = """
+REUSE_STORED_IDS_SQL = """
     WITH candidate AS (
         SELECT DISTINCT ON (staged.id) staged.id AS staged_id, stored.id AS stored_id
         FROM staged JOIN {table} stored ON point(stored.lng, stored.lat) <@ box(
@@ -31,7 +31,7 @@ ADOPT_STORED_IDS_SQL = """
     ), pair AS (SELECT DISTINCT ON (stored_id) * FROM candidate)
     UPDATE staged SET id = pair.stored_id FROM pair WHERE staged.id = pair.staged_id
 """
-SHARE_NEWER_ROWS_SQL = """
+ADD_IMPORT_ID_TO_NEWER_ROWS_SQL = """
     UPDATE {table} SET import_ids = import_ids || {current}
     WHERE import_ids && {newer} AND id IN (SELECT id FROM staged)
 """
@@ -74,13 +74,13 @@ def write_table(cursor: psycopg.Cursor[Any], table_rows: TableRows, import_ids: 
         for row in table_rows.rows:
             copy.write_row(row)
     if import_ids.removed:
-        execute_template(DELETE_RELEASED_ROWS_SQL)
-        execute_template(RELEASE_SHARED_ROWS_SQL)
+        execute_template(DELETE_UNREFERENCED_ROWS_SQL)
+        execute_template(REMOVE_IMPORT_IDS_SQL)
     if import_ids.has_overlap:
         execute_template("ANALYZE staged")
-        execute_template(ADOPT_STORED_IDS_SQL)
+        execute_template(REUSE_STORED_IDS_SQL)
     if import_ids.newer:
-        execute_template(SHARE_NEWER_ROWS_SQL)
+        execute_template(ADD_IMPORT_ID_TO_NEWER_ROWS_SQL)
     execute_template(UPSERT_ROWS_SQL)
     execute_template("DROP TABLE staged")
     execute_template("ANALYZE {table}")

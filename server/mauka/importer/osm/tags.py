@@ -6,7 +6,8 @@ from functools import cache, lru_cache
 
 from mauka.importer.osm.features import Tags
 
-NAME_KEYS = ("name:en", "name", "brand")
+INDIAN_LANGUAGE_CODES = ("hi", "as", "bn", "gu", "kn", "ml", "mr", "or", "pa", "ta", "te", "ur")
+NAME_KEYS = ("name:en", "name", "brand", *(f"name:{code}" for code in INDIAN_LANGUAGE_CODES))
 LIFECYCLE_FLAG_KEYS = ("disused", "abandoned", "closed")
 CLOSED_NAME_SUFFIX = re.compile(
     r"[(\[,–-]\s*(?:permanently |now )?(?:closed|shut)(?: down| permanently| now)?\s*[)\]]?$",
@@ -33,8 +34,8 @@ def get_values(tags: Tags, key: str) -> tuple[str, ...]:
 def get_name(tags: Tags) -> str:
     """Return the English name, else the local one as written, or an empty string."""
     for key in NAME_KEYS:
-        if key in tags:
-            return tags[key].strip()
+        if key in tags and (name := tags[key].strip()):
+            return name
     return ""
 
 
@@ -67,4 +68,5 @@ def is_marked_closed(tags: Tags) -> bool:
     for key in LIFECYCLE_FLAG_KEYS:
         if tags.get(key) == "yes":
             return True
-    return CLOSED_NAME_SUFFIX.search(tags.get("name", "").rstrip()) is not None
+    names = (tags[key].rstrip() for key in ("name", "name:en") if key in tags)
+    return any(map(CLOSED_NAME_SUFFIX.search, names))

@@ -8,8 +8,8 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 import numpy as np
+import scipy
 from numpy.typing import NDArray
-from scipy import ndimage
 
 from mauka.geo import BoundingBox
 from mauka.importer.osm.features import Site
@@ -18,7 +18,7 @@ from mauka.scan.coverage import get_cell_index
 # Gaps of up to twice this many cells (about 1.1 km each) between places count as covered.
 GAP_RADIUS_CELLS = 8
 MARGIN_CELLS = 1
-# A smaller cluster of places, apart from the main one, is taken for stray relation members.
+# In an extract with a cluster of this size, a smaller one is taken for distant relation members.
 MIN_CLUSTER_SITE_COUNT = 20
 # An extract this small was cut to its header's box, so the box is covered even where it is empty.
 MAX_WHOLE_BOX_SIZE_DEG = 0.25
@@ -52,17 +52,17 @@ def is_small_box(box: BoundingBox) -> bool:
 
 
 def build_cell_mask(cells: NDArray[np.int_], padding: int) -> CellMask:
-    """Close the gaps between the (row, column) `cells`, add a margin and drop stray clusters."""
+    """Close the gaps between the (row, column) `cells`, add a margin and drop outliers."""
     rows, columns = cells.T
-    mask = np.zeros(cells.max(axis=0) + padding + 1, dtype=bool)
+    mask: CellMask = np.zeros(cells.max(axis=0) + padding + 1, dtype=bool)
     mask[rows, columns] = True
-    mask = ndimage.maximum_filter(mask, size=2 * GAP_RADIUS_CELLS + 1)
-    mask = ndimage.minimum_filter(mask, size=2 * GAP_RADIUS_CELLS + 1)
-    mask = ndimage.maximum_filter(mask, size=2 * MARGIN_CELLS + 1)
-    cluster_labels, _ = ndimage.label(mask)
+    mask = scipy.ndimage.maximum_filter(mask, size=2 * GAP_RADIUS_CELLS + 1)
+    mask = scipy.ndimage.minimum_filter(mask, size=2 * GAP_RADIUS_CELLS + 1)
+    mask = scipy.ndimage.maximum_filter(mask, size=2 * MARGIN_CELLS + 1)
+    cluster_labels, _ = scipy.ndimage.label(mask)
     site_counts = np.bincount(cluster_labels[rows, columns])
-    is_kept = site_counts >= min(MIN_CLUSTER_SITE_COUNT, site_counts.max())
-    return np.isin(cluster_labels, np.flatnonzero(is_kept))
+    large_labels = np.flatnonzero(site_counts >= MIN_CLUSTER_SITE_COUNT)
+    return np.isin(cluster_labels, large_labels) if large_labels.size else mask
 
 
 def find_runs(mask: CellMask) -> list[CellRun]:

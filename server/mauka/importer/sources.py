@@ -1,12 +1,12 @@
 """Resolves an import source, a path or an HTTP(S) URL, to a local file."""
 
+import os
 import tempfile
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path, PurePosixPath
 from urllib.parse import urlsplit
 
-import httpx
 from rich.progress import Progress, TimeElapsedColumn
 
 from mauka.errors import CommandError
@@ -26,12 +26,22 @@ def is_url(source: str) -> bool:
 
 def get_file_name(source: str) -> str:
     """Return the last path segment of `source`, without a URL's query string."""
-    return PurePosixPath(urlsplit(source).path).name if is_url(source) else Path(source).name
+    if not is_url(source):
+        return Path(source).name
+    try:
+        return PurePosixPath(urlsplit(source).path).name
+    except ValueError as error:
+        raise CommandError(f"{source} is not a valid URL: {error}.") from error
+
+
+def get_local_path(source: str) -> Path:
+    # Unlike Path.expanduser, this does not raise for an unknown user.
+    return Path(os.path.expanduser(source))  # noqa: PTH111
 
 
 def get_source_fingerprint(source: str) -> str:
     """Return a URL itself, or a file's name, size and modification time."""
-    path = Path(source).expanduser()
+    path = get_local_path(source)
     if is_url(source) or not path.is_file():
         return source
     status = path.stat()
@@ -42,7 +52,7 @@ def get_source_fingerprint(source: str) -> str:
 def open_source(source: str, progress: Progress) -> Iterator[Path]:
     """Yield a local path for `source`. A downloaded file is deleted on exit."""
     if not is_url(source):
-        path = Path(source).expanduser()
+        path = get_local_path(source)
         if not path.is_file():
             raise CommandError(f"{source} is not a file.")
         yield path
@@ -54,6 +64,9 @@ def open_source(source: str, progress: Progress) -> Iterator[Path]:
 
 
 def download_file(url: str, output_path: Path, progress: Progress) -> None:
+    # Imported here so that importing a local file starts without it.
+    import httpx
+
     try:
         with (
             httpx.stream("GET", url, follow_redirects=True, timeout=DOWNLOAD_TIMEOUT_S) as response,

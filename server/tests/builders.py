@@ -1,11 +1,13 @@
-"""Rows and requests for the API tests, placed in metres from a pin in Bengaluru."""
+"""Rows and requests for the tests, positioned in metres from a pin in Bengaluru."""
 
+from datetime import date
 from itertools import count
 
 from mauka.geo import Point
 from mauka.localities.search_keys import build_search_keys
+from mauka.scan.coverage import get_cell_index
 from mauka.tables.localities import LocalityRecord
-from mauka.tables.map_data import PointOfInterest, Shop
+from mauka.tables.map_data import MapCoverage, MapImport, PointOfInterest, Shop
 
 PIN = Point(12.974, 77.64)
 SCAN_BODY = {"lat": PIN.lat, "lng": PIN.lng, "radiusM": 1000}
@@ -40,6 +42,22 @@ def build_bengaluru(**fields):
     return build_locality(
         "Bengaluru", "city", -5000, population=8_400_000, spellings=spellings, **fields
     )
+
+
+def insert_map_import(session, cell_radius=0, is_sample=False):
+    """Insert an import of 2026-05-06 that covers `cell_radius` cells on each side of PIN's."""
+    fields = {"region": "city", "source_fingerprint": "", "data_date": date(2026, 5, 6)}
+    insert_rows(session, MapImport(id=1, is_sample=is_sample, **fields))
+    runs = (
+        MapCoverage(
+            import_id=1,
+            row_index=get_cell_index(PIN.lat) + row_offset,
+            first_column_index=get_cell_index(PIN.lng) - cell_radius,
+            last_column_index=get_cell_index(PIN.lng) + cell_radius,
+        )
+        for row_offset in range(-cell_radius, cell_radius + 1)
+    )
+    insert_rows(session, *runs)
 
 
 def insert_rows(session, *rows):

@@ -6,9 +6,10 @@ import numpy as np
 import tifffile
 from numpy.typing import ArrayLike, NDArray
 
-from mauka.area.bundled_files import STATE_GRID_PATH
 from mauka.area.grid import get_cell_indexes
 from mauka.area.states import State, load_states
+from mauka.bundled_files import STATE_GRID_PATH
+from mauka.geo import Point
 
 OUTSIDE_INDIA = 0
 
@@ -23,9 +24,9 @@ def is_in_india(lats: ArrayLike, lngs: ArrayLike) -> NDArray[np.bool_]:
     return np.not_equal(load_state_grid()[get_cell_indexes(lats, lngs)], OUTSIDE_INDIA)
 
 
-def find_state(lat: float, lng: float) -> State | None:
+def find_state(pin: Point) -> State | None:
     """Return None outside India."""
-    state_number = int(load_state_grid()[get_cell_indexes(lat, lng)])
+    state_number = int(load_state_grid()[get_cell_indexes(pin.lat, pin.lng)])
     return None if state_number == OUTSIDE_INDIA else load_states()[state_number - 1]
 
 
