@@ -2,12 +2,6 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import groupBy from 'lodash/groupBy';
-import mapValues from 'lodash/mapValues';
-import meanBy from 'lodash/meanBy';
-import round from 'lodash/round';
-import sumBy from 'lodash/sumBy';
-
 import { CATALOGUE, type GroupValues, type Trade } from '@/domain/ideas/catalogue';
 import { type Catchment, measureCatchment } from '@/domain/ideas/catchment';
 import { type LocalClosure, measureClosure } from '@/domain/ideas/closure';
@@ -20,6 +14,11 @@ import { PLACE_CLASSES } from '@/domain/ideas/types';
 import { CATEGORIES } from '@/domain/scan/sectors';
 import type { Category } from '@/domain/scan/types';
 import { roundToSignificantDigits } from '@/utils/numbers';
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import meanBy from 'lodash/meanBy';
+import round from 'lodash/round';
+import sumBy from 'lodash/sumBy';
 
 import { mapConcurrently, runWithApi, scanSite } from './api';
 import { fitLogisticRegression } from './logisticRegression';
@@ -29,7 +28,9 @@ import { PROJECT_DIRECTORY } from '../scripts/lib/environment';
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/domain/ideas/fitted.json');
 const MAX_SITES_PER_REGION = 12_000;
 /** Chosen by fitting on Bengaluru and testing on Delhi, and the reverse. */
-const RIDGE_PENALTY = 200;
+const RIDGE_PENALTY = 150;
+/** The fit sites are nearly all in two metros, and the catalogue describes a tier 2 shop. */
+const TYPICAL_CROWD_SHARE = 0.8;
 const MIN_EXPONENT = 0.02;
 
 const TRADES = Object.values(CATALOGUE);
@@ -45,7 +46,7 @@ type Baseline = Omit<FittedParameters, 'neighbourExponents'>;
 function fitTypicalPeople(examples: Example[]): GroupValues {
   const people = examples.map(({ catchment }) => catchment.people);
   const getTypical = (group: keyof GroupValues): number =>
-    roundToSignificantDigits(getMedian(people.map((each) => each[group])), 2);
+    roundToSignificantDigits(TYPICAL_CROWD_SHARE * getMedian(people.map((each) => each[group])), 2);
   return {
     students: getTypical('students'),
     officeWorkers: getTypical('officeWorkers'),
@@ -91,11 +92,12 @@ function fitExponents(
   category: Category,
   examples: Example[],
   baseline: Baseline,
+  siteLogLifts: number[],
 ): NeighbourValues {
   const { typicalPeople, usualShares } = baseline;
   const trades = TRADES.filter((trade) => trade.category === category);
-  const kinds = NEIGHBOUR_KINDS.filter((kind) => kind !== category && kind !== 'other');
-  const getColumn = (getValue: (example: Example) => number): Float64Array =>
+  const kinds = NEIGHBOUR_KINDS.filter((kind) => kind !== category);
+  const getColumn = (getValue: (example: Example, row: number) => number): Float64Array =>
     Float64Array.from(examples, getValue);
   const exponents = fitLogisticRegression({
     features: kinds.map((kind) =>
@@ -106,9 +108,7 @@ function fitExponents(
     // An intercept per region keeps one city's mapping habits out of the exponents.
     strata: FIT_REGIONS.map((region) => getColumn((example) => Number(example.region === region))),
     offsets: getColumn(
-      (example) =>
-        getMeanLogLift(trades, example, typicalPeople) -
-        getMeanLogLift(TRADES, example, typicalPeople),
+      (example, row) => getMeanLogLift(trades, example, typicalPeople) - siteLogLifts[row],
     ),
     labels: getColumn((example) => Number(example.category === category)),
     penalty: RIDGE_PENALTY,
@@ -130,11 +130,15 @@ function fitParameters(examples: Example[]): FittedParameters {
     usualClosedShare: roundToSignificantDigits(closedShare, 2),
     usualShares: fitUsualShares(examples),
   };
+  const siteLogLifts = examples.map((each) => getMeanLogLift(TRADES, each, baseline.typicalPeople));
   const categories = CATEGORIES.filter((each) => TRADES.some(({ category }) => category === each));
   return {
     ...baseline,
     neighbourExponents: Object.fromEntries(
-      categories.map((category) => [category, fitExponents(category, examples, baseline)]),
+      categories.map((category) => [
+        category,
+        fitExponents(category, examples, baseline, siteLogLifts),
+      ]),
     ),
   };
 }

@@ -1,4 +1,4 @@
-const SWEEP_COUNT = 30;
+const SWEEP_COUNT = 20;
 
 export interface Problem {
   /** One column per feature, with a row per example. */
@@ -44,6 +44,7 @@ export function fitLogisticRegression(problem: Problem): number[] {
       }
       const newtonStep = Math.max(-MAX_STEP, Math.min(MAX_STEP, gradient / curvature));
       const step = Math.max(term.min - term.value, newtonStep);
+      if (step === 0) continue;
       term.value += step;
       for (let row = 0; row < column.length; row++) logOdds[row] += step * column[row];
     }

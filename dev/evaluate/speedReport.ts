@@ -1,10 +1,10 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createProjection } from '@/domain/geo/distance';
+import type { ScanResult } from '@/domain/scan/types';
 import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
-
-import { createProjection } from '@/domain/geo/distance';
 
 import { fetchScan } from './api';
 import type { Site } from './sites';
@@ -22,12 +22,15 @@ function countSitesAround(centre: Site, sites: Site[]): number {
   return sumBy(sites, (site) => Number(getDistanceM(site) <= RADIUS_M));
 }
 
-/** Times `rankIdeas` on the 3 km scan with the most shops among a random sample of sites. */
-export async function printSpeedReport(apiUrl: string, sites: Site[]): Promise<void> {
+/** Returns the 3 km scan with the most shops among a random sample of sites. */
+export function fetchDensestScan(apiUrl: string, sites: Site[]): Promise<ScanResult> {
   const densestSite = maxBy(sites.slice(0, CANDIDATE_COUNT), (site) =>
     countSitesAround(site, sites),
   );
-  const scan = await fetchScan(apiUrl, densestSite ?? sites[0], RADIUS_M);
+  return fetchScan(apiUrl, densestSite ?? sites[0], RADIUS_M);
+}
+
+export function printSpeedReport(scan: ScanResult): void {
   mkdirSync(path.dirname(SCAN_PATH), { recursive: true });
   writeFileSync(SCAN_PATH, JSON.stringify(scan));
   const [{ work, result }] = runJitless(BENCHMARK_PATH, 'measureRankIdeas', SCAN_PATH);

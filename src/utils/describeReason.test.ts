@@ -21,8 +21,22 @@ describe('describeReason', () => {
   it('names the places behind high demand and says what is unknown', () => {
     const scan = buildScan({ pois: [buildPoi({ type: 'university' })] });
     expect(describeIdea(scan, 'print_shop')).toBe(
-      'About 8,000 people a day use 1 college close by. Too few shops are mapped to judge the competition.',
+      'About 8,000 people a day come to 1 college close by. Too few shops are mapped to judge the competition.',
     );
+  });
+
+  it('names a place that dominates the crowd, as it is written', () => {
+    const scan = buildScan({
+      pois: [buildPoi({ type: 'university', name: 'A & M {{name}} University' })],
+    });
+    expect(describeIdea(scan, 'print_shop')).toMatch(
+      'A & M {{name}} University brings about 8,000 people a day.',
+    );
+  });
+
+  it('names the neighbours that lift a trade', () => {
+    const scan = buildScan({ competitors: buildCompetitors(8, { category: 'clothes' }, 100) });
+    expect(describeIdea(scan, 'footwear_shop')).toMatch(/^8 clothes shops nearby bring/);
   });
 
   it.each([
@@ -36,9 +50,21 @@ describe('describeReason', () => {
   });
 
   it('contrasts high demand with a crowded trade', () => {
-    const scan = buildScan({ ...buildPopulation(80_000), competitors: buildStreet('grocery', 90) });
+    const scan = buildScan({ ...buildPopulation(80_000), competitors: buildCompetitors(90) });
     expect(describeIdea(scan, 'kirana')).toBe(
       'About 63,000 people live a short walk away, but 90 kiranas already trade here, more than usual.',
+    );
+  });
+
+  it('does not name a neighbour that merely shares the street', () => {
+    const scan = buildScan({ competitors: buildCompetitors(4, { category: 'liquor' }, 50) });
+    expect(describeIdea(scan, 'pharmacy')).not.toMatch('liquor');
+  });
+
+  it('blames the neighbours where they lower demand', () => {
+    const scan = buildScan({ competitors: buildCompetitors(120, { category: 'jewellery' }) });
+    expect(describeIdea(scan, 'kirana')).toMatch(
+      'few of its usual neighbours are among the 120 shops nearby',
     );
   });
 

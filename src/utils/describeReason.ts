@@ -1,4 +1,3 @@
-import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
 
 import type {
@@ -54,6 +53,13 @@ function describeDemand(driver: DemandDriver, level: Level): string {
             people: roundPeople(driver.people),
           });
     }
+    case 'poorNeighbours':
+      return t('reasons.demand.poorNeighbours', { count: driver.shopCount });
+    case 'landmark':
+      return t(`reasons.demand.landmark.${strength}`, {
+        name: driver.name,
+        people: roundPeople(driver.people),
+      });
     case 'crowd':
       return t(`reasons.demand.crowd.${strength}`, {
         places: describeCount(driver.source),
@@ -64,7 +70,6 @@ function describeDemand(driver: DemandDriver, level: Level): string {
       const [first, second] = driver.counts.map(describeCount);
       return t(`reasons.demand.${driver.type}.${strength}`, {
         places: second ? t('reasons.pair', { first, second }) : first,
-        count: sumBy(driver.counts, ({ count }) => count),
       });
     }
   }

@@ -28,8 +28,6 @@ const CLASS_BY_POI_TYPE: Record<PoiType, PlaceClass | null> = {
 const NEIGHBOUR_DECAY_EXPONENT = 4;
 /** Makes the neighbour weight average 1 over the catchment. */
 const NEIGHBOUR_WEIGHT_SCALE = 15;
-/** A place with more people than this counts for more as a neighbour. */
-const SMALL_PLACE_HEADCOUNT = 150;
 
 export interface Tally {
   count: number;
@@ -39,7 +37,8 @@ export interface Tally {
 
 export interface PlaceTally {
   group: CustomerGroup;
-  isHospital: boolean;
+  /** The place with the highest headcount. */
+  largest: Poi;
   count: number;
   people: number;
   weightedPeople: number;
@@ -89,18 +88,18 @@ function addPoi(catchment: Catchment, poi: Poi, distanceM: number): void {
 
   const tally = catchment.places.get(placeClass) ?? {
     group,
-    isHospital: poi.kind === 'hospital',
+    largest: poi,
     count: 0,
     people: 0,
     weightedPeople: 0,
   };
+  if (poi.headcount > tally.largest.headcount) tally.largest = poi;
   tally.count += 1;
   tally.people += poi.headcount;
   tally.weightedPeople += weightedPeople;
   catchment.places.set(placeClass, tally);
 
-  const sizeFactor = Math.sqrt(Math.max(1, poi.headcount / SMALL_PLACE_HEADCOUNT));
-  addNeighbour(catchment, placeClass, sizeFactor * getNeighbourWeight(distanceM));
+  addNeighbour(catchment, placeClass, getNeighbourWeight(distanceM));
 }
 
 function addShop(catchment: Catchment, shop: Competitor, distanceM: number): void {

@@ -4,7 +4,7 @@ import { CUSTOMER_GROUPS, type CustomerGroup, type GroupValues, type Trade } fro
 import type { Catchment } from './catchment';
 import { getNeighbourEffect } from './neighbours';
 import { FITTED } from './parameters';
-import { getHospitalFactor, getWeightedCustomers } from './people';
+import { getPlaceFactor, getWeightedCustomers } from './people';
 import type { DemandWorking } from './types';
 
 /** Returns the groups that buy from the trade. */
@@ -25,7 +25,7 @@ export function getBuyingPeople(
 ): GroupValues {
   const people = { ...catchment[measure] };
   for (const place of catchment.places.values()) {
-    if (place.isHospital) people[place.group] += (getHospitalFactor(trade) - 1) * place[measure];
+    people[place.group] += (getPlaceFactor(trade, place.largest) - 1) * place[measure];
   }
   return people;
 }

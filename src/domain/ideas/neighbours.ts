@@ -4,21 +4,22 @@ import { CATEGORIES } from '@/domain/scan/sectors';
 import type { Category } from '@/domain/scan/types';
 
 import type { Catchment } from './catchment';
+import { COMPLEMENTS } from './complements';
 import { FITTED } from './parameters';
 import { type NeighbourCount, type NeighbourKind, PLACE_CLASSES } from './types';
 
 export const NEIGHBOUR_KINDS: readonly NeighbourKind[] = [...CATEGORIES, ...PLACE_CLASSES];
 
 /** Added to the mapped and the usual weight, so that an unmapped street gives a signal of 0. */
-const PRIOR_WEIGHT = 2;
-const MIN_NEIGHBOUR_FACTOR = 0.25;
-const MAX_NEIGHBOUR_FACTOR = 4;
+const PRIOR_WEIGHT = 1;
+const MIN_NEIGHBOUR_FACTOR = 0.15;
+const MAX_NEIGHBOUR_FACTOR = 6;
 /** A kind is listed when it raises the factor by about this share. */
 const MIN_LISTED_CONTRIBUTION = 0.05;
 
 export interface NeighbourEffect {
   factor: number;
-  /** The kinds that raise `factor`, strongest first. */
+  /** The complements that raise `factor`, strongest first. */
   neighbours: NeighbourCount[];
 }
 
@@ -47,7 +48,7 @@ export function getNeighbourEffect(category: Category, catchment: Catchment): Ne
     const usualShare = FITTED.usualShares[kind] ?? 0;
     const contribution = exponent * getNeighbourSignal(catchment, category, kind, usualShare);
     logFactor += contribution;
-    if (contribution >= MIN_LISTED_CONTRIBUTION) {
+    if (contribution >= MIN_LISTED_CONTRIBUTION && COMPLEMENTS[category]?.includes(kind)) {
       listed.push({ kind, count: catchment.neighbours.get(kind)?.count ?? 0, contribution });
     }
   }

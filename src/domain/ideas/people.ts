@@ -19,9 +19,12 @@ export const GROUP_BY_POI_KIND: Record<PoiKind, CustomerGroup | null> = {
 
 const DEFAULT_HOSPITAL_FACTOR = 0.3;
 
-/** Hospitals count under office workers, but patients and visitors buy from few trades. */
-export function getHospitalFactor(trade: Trade): number {
-  return trade.hospitalFactor ?? DEFAULT_HOSPITAL_FACTOR;
+/**
+ * Returns how often the POI's people buy, relative to their group. Hospitals count under office
+ * workers, but patients and visitors buy from few trades.
+ */
+export function getPlaceFactor(trade: Trade, { kind }: Poi): number {
+  return kind === 'hospital' ? (trade.hospitalFactor ?? DEFAULT_HOSPITAL_FACTOR) : 1;
 }
 
 /** Returns the metres from the projection's origin to the edge of the POI's site; 0 inside it. */

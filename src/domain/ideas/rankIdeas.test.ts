@@ -103,6 +103,14 @@ describe('demand', () => {
     expect(getTopIds(buildScan({ pois }), 3)).toContain('pharmacy');
   });
 
+  it('gives a hospital crowd to a pharmacy and not to a gym', () => {
+    const scan = buildScan({ pois: [buildPoi({ type: 'hospital', headcount: 5000 })] });
+    const getGain = (id) =>
+      findIdea(scan, id).working.demand.populationLift /
+      findIdea(buildScan(), id).working.demand.populationLift;
+    expect(getGain('pharmacy')).toBeGreaterThan(2 * getGain('gym'));
+  });
+
   it('raises a café more than a kirana where spending is high', () => {
     const getGain = (id) =>
       findIdea(buildScan({ spendingIndex: 1.4 }), id).factors.demand -

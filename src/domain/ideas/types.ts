@@ -57,7 +57,7 @@ export interface DemandWorking {
   lift: number;
   /** Below 1 where too few people live or pass to support one such shop. */
   viabilityFactor: number;
-  /** The neighbours that raise `neighbourFactor`, strongest first. */
+  /** The complementary neighbours that raise `neighbourFactor`, strongest first. */
   neighbours: NeighbourCount[];
 }
 
@@ -136,6 +136,8 @@ export type DemandDriver =
   | { type: 'residents' | 'spending'; residentCount: number }
   | { type: 'places' | 'neighbours'; counts: NeighbourCount[] }
   | { type: 'crowd'; source: NeighbourCount; people: number }
+  | { type: 'landmark'; name: string; people: number }
+  | { type: 'poorNeighbours'; shopCount: number }
   | { type: 'shortfall'; group: CustomerGroup; people: number; isSevere: boolean };
 
 export type ReasonClause =

@@ -17,7 +17,7 @@ const MIN_DENSITY_FACTOR = 0.25;
 const MAX_DENSITY_FACTOR = 2;
 const MIN_COMPETITION_FACTOR = 0.5;
 // Spending and neighbours attract rivals as well as customers.
-const DAMPING_EXPONENT = 0.3;
+const DAMPING_EXPONENT = 0.2;
 
 type WalkInEstimate = Pick<Idea, 'customerGroups' | 'walkInsMin' | 'walkInsMax'> & {
   working: WalkInWorking;

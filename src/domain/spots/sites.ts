@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 
 import { createProjection, type LatLng, type Offset } from '@/domain/geo/distance';
 import type { Trade } from '@/domain/ideas/catalogue';
-import { GROUP_BY_POI_KIND } from '@/domain/ideas/people';
+import { getPlaceFactor, GROUP_BY_POI_KIND } from '@/domain/ideas/people';
 import { createResidentCounter } from '@/domain/ideas/residents';
 import type { Poi, ScanResult } from '@/domain/scan/types';
 
@@ -61,7 +61,9 @@ export function getPoiActivity({ kind, headcount }: Poi): number {
 /** Returns the POI's headcount, weighted by how often its group buys from the trade. */
 export function getPoiCustomers(poi: Poi, trade: Trade): number {
   const group = GROUP_BY_POI_KIND[poi.kind];
-  return group === null ? 0 : poi.headcount * trade.groupWeights[group];
+  return group === null
+    ? 0
+    : poi.headcount * trade.groupWeights[group] * getPlaceFactor(trade, poi);
 }
 
 /** Returns the unmeasured grid points within `radiusM` of the pin. */

@@ -32,19 +32,19 @@ export const reasons = {
   pair: '{{first}} and {{second}}',
   demand: {
     places: {
-      high_one: '{{places}} is a short walk away',
-      high_other: '{{places}} are a short walk away',
-      usual_one: '{{places}} nearby brings average demand',
-      usual_other: '{{places}} nearby bring average demand',
+      high: '{{places}} are a short walk away',
+      usual: '{{places}} nearby bring average demand',
     },
     neighbours: {
-      high_one: '{{places}} nearby makes a good neighbour',
-      high_other: '{{places}} nearby make good neighbours',
-      usual_one: 'demand is average, helped by {{places}} nearby',
-      usual_other: 'demand is average, helped by {{places}} nearby',
+      high: '{{places}} nearby bring its kind of customer',
+      usual: 'demand is average, helped by {{places}} nearby',
+    },
+    landmark: {
+      high: '{{name}} brings about {{people, grouped}} people a day',
+      usual: 'demand is average, with about {{people, grouped}} people a day at {{name}}',
     },
     crowd: {
-      high: 'about {{people, grouped}} people a day use {{places}} close by',
+      high: 'about {{people, grouped}} people a day come to {{places}} close by',
       usual:
         'demand is average, with about {{people, grouped}} people a day at {{places}} close by',
     },
@@ -54,9 +54,12 @@ export const reasons = {
       low: 'demand is below average for the {{people, grouped}} or so residents nearby',
     },
     spending: {
-      high: 'about {{people, grouped}} people live nearby in a high-spending area',
+      high: 'about {{people, grouped}} high-spending residents live close by',
       usual: 'high local spending helps among the {{people, grouped}} or so residents',
     },
+    poorNeighbours_one: 'the 1 shop nearby is not one of its usual neighbours',
+    poorNeighbours_other:
+      'few of its usual neighbours are among the {{count, grouped}} shops nearby',
     shortfall: 'demand is below average, with about {{people, grouped}} {{group}} nearby',
     severeShortfall: 'demand is thin, with only about {{people, grouped}} {{group}} nearby',
     noGroup: 'demand is below average, with no {{group}} on the map nearby',

@@ -1,7 +1,6 @@
+import { CATALOGUE, getMaxWalkIns, getTypicalWalkIns, IDEA_IDS, isIdeaId } from '.';
 import { BUDGET_BANDS, isInBudgetBand } from '../budget';
 import { WALK_IN_SPREAD } from '../walkIns';
-
-import { CATALOGUE, getMaxWalkIns, getTypicalWalkIns, IDEA_IDS, isIdeaId } from '.';
 
 const trades = Object.values(CATALOGUE);
 

@@ -20,7 +20,7 @@ export const DAILY_NEEDS_IDEAS = {
     closureRate: 0.1,
     minCatchmentPeople: 330,
     spendingElasticity: -0.1,
-    groupWeights: { families: 1, students: 0, officeWorkers: 0.15, commuters: 0.5 },
+    groupWeights: { families: 1, students: 0, officeWorkers: 0.2, commuters: 0.55 },
     hospitalFactor: 2,
   },
   flour_mill: {
@@ -63,14 +63,14 @@ export const DAILY_NEEDS_IDEAS = {
     closureRate: 0.08,
     minCatchmentPeople: 1700,
     spendingElasticity: 0,
-    groupWeights: { families: 1, students: 0, officeWorkers: 0, commuters: 0.15 },
+    groupWeights: { families: 1, students: 0, officeWorkers: 0, commuters: 0.2 },
   },
   kirana: {
     category: 'grocery',
     premises: 'shop',
     setup: { min: 220_000, max: 840_000 },
     areaSqFt: { min: 120, max: 300 },
-    ticket: 130,
+    ticket: 150,
     grossMargin: 0.14,
     billsPerDay: { min: 60, max: 140 },
     maxBillsPerDay: 280,
@@ -84,7 +84,7 @@ export const DAILY_NEEDS_IDEAS = {
     closureRate: 0.05,
     minCatchmentPeople: 100,
     spendingElasticity: -0.1,
-    groupWeights: { families: 1, students: 0.15, officeWorkers: 0.15, commuters: 0.2 },
+    groupWeights: { families: 1, students: 0.2, officeWorkers: 0.2, commuters: 0.3 },
   },
   dairy_booth: {
     category: 'dairy',
@@ -105,7 +105,7 @@ export const DAILY_NEEDS_IDEAS = {
     closureRate: 0.06,
     minCatchmentPeople: 1400,
     spendingElasticity: 0,
-    groupWeights: { families: 1, students: 0.15, officeWorkers: 0.1, commuters: 0.15 },
+    groupWeights: { families: 1, students: 0.2, officeWorkers: 0.15, commuters: 0.2 },
   },
   mini_supermarket: {
     category: 'supermarket',
@@ -126,6 +126,6 @@ export const DAILY_NEEDS_IDEAS = {
     closureRate: 0.08,
     minCatchmentPeople: 10_000,
     spendingElasticity: 0.5,
-    groupWeights: { families: 1, students: 0.1, officeWorkers: 0.3, commuters: 0.15 },
+    groupWeights: { families: 1, students: 0.15, officeWorkers: 0.4, commuters: 0.2 },
   },
 } satisfies Record<string, Trade>;

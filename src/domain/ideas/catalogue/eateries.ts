@@ -20,7 +20,7 @@ export const EATERIES_IDEAS = {
     closureRate: 0.14,
     minCatchmentPeople: 1000,
     spendingElasticity: 0,
-    groupWeights: { families: 0.3, students: 0.4, officeWorkers: 1, commuters: 0.8 },
+    groupWeights: { families: 0.4, students: 0.5, officeWorkers: 1, commuters: 0.85 },
     hospitalFactor: 1,
   },
   cloud_kitchen: {
@@ -42,7 +42,7 @@ export const EATERIES_IDEAS = {
     closureRate: 0.2,
     minCatchmentPeople: 5000,
     spendingElasticity: 0.8,
-    groupWeights: { families: 0.6, students: 0.5, officeWorkers: 1, commuters: 0 },
+    groupWeights: { families: 0.65, students: 0.55, officeWorkers: 1, commuters: 0 },
   },
   bakery: {
     category: 'bakery',
@@ -63,7 +63,7 @@ export const EATERIES_IDEAS = {
     closureRate: 0.11,
     minCatchmentPeople: 2500,
     spendingElasticity: 0.2,
-    groupWeights: { families: 1, students: 0.8, officeWorkers: 0.7, commuters: 0.5 },
+    groupWeights: { families: 1, students: 0.85, officeWorkers: 0.75, commuters: 0.55 },
   },
   takeaway: {
     category: 'fast_food',
@@ -84,7 +84,7 @@ export const EATERIES_IDEAS = {
     closureRate: 0.16,
     minCatchmentPeople: 1200,
     spendingElasticity: 0.4,
-    groupWeights: { families: 0.25, students: 0.9, officeWorkers: 1, commuters: 0.6 },
+    groupWeights: { families: 0.35, students: 0.9, officeWorkers: 1, commuters: 0.65 },
   },
   ice_cream_parlour: {
     category: 'ice_cream',
@@ -105,7 +105,7 @@ export const EATERIES_IDEAS = {
     closureRate: 0.14,
     minCatchmentPeople: 6700,
     spendingElasticity: 0.6,
-    groupWeights: { families: 0.7, students: 1, officeWorkers: 0.6, commuters: 0.5 },
+    groupWeights: { families: 0.75, students: 1, officeWorkers: 0.65, commuters: 0.55 },
   },
   sweet_shop: {
     category: 'sweets',
@@ -126,7 +126,7 @@ export const EATERIES_IDEAS = {
     closureRate: 0.08,
     minCatchmentPeople: 2500,
     spendingElasticity: 0,
-    groupWeights: { families: 1, students: 0.2, officeWorkers: 0.6, commuters: 0.8 },
+    groupWeights: { families: 1, students: 0.3, officeWorkers: 0.65, commuters: 0.85 },
   },
   cafe: {
     category: 'cafe',
@@ -147,7 +147,7 @@ export const EATERIES_IDEAS = {
     closureRate: 0.15,
     minCatchmentPeople: 5000,
     spendingElasticity: 0.9,
-    groupWeights: { families: 0.15, students: 0.7, officeWorkers: 1, commuters: 0.3 },
+    groupWeights: { families: 0.2, students: 0.75, officeWorkers: 1, commuters: 0.4 },
   },
   restaurant: {
     category: 'restaurant',
@@ -168,6 +168,6 @@ export const EATERIES_IDEAS = {
     closureRate: 0.14,
     minCatchmentPeople: 2000,
     spendingElasticity: 0.5,
-    groupWeights: { families: 0.45, students: 0.3, officeWorkers: 1, commuters: 0.5 },
+    groupWeights: { families: 0.55, students: 0.4, officeWorkers: 1, commuters: 0.55 },
   },
 } satisfies Record<string, Trade>;

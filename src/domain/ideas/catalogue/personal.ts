@@ -20,7 +20,7 @@ export const PERSONAL_IDEAS = {
     closureRate: 0.07,
     minCatchmentPeople: 500,
     spendingElasticity: -0.1,
-    groupWeights: { families: 1, students: 0.15, officeWorkers: 0.2, commuters: 0.2 },
+    groupWeights: { families: 1, students: 0.2, officeWorkers: 0.3, commuters: 0.3 },
   },
   barber: {
     category: 'hairdresser',
@@ -41,7 +41,7 @@ export const PERSONAL_IDEAS = {
     closureRate: 0.07,
     minCatchmentPeople: 830,
     spendingElasticity: -0.1,
-    groupWeights: { families: 1, students: 0.4, officeWorkers: 0.3, commuters: 0.2 },
+    groupWeights: { families: 1, students: 0.5, officeWorkers: 0.4, commuters: 0.3 },
   },
   beauty_parlour: {
     category: 'beauty',
@@ -62,7 +62,7 @@ export const PERSONAL_IDEAS = {
     closureRate: 0.09,
     minCatchmentPeople: 1100,
     spendingElasticity: 0.3,
-    groupWeights: { families: 1, students: 0.3, officeWorkers: 0.4, commuters: 0 },
+    groupWeights: { families: 1, students: 0.4, officeWorkers: 0.5, commuters: 0 },
   },
   cosmetics_shop: {
     category: 'cosmetics',
@@ -83,7 +83,7 @@ export const PERSONAL_IDEAS = {
     closureRate: 0.14,
     minCatchmentPeople: 1700,
     spendingElasticity: 0.2,
-    groupWeights: { families: 0.8, students: 0.6, officeWorkers: 0.5, commuters: 1 },
+    groupWeights: { families: 0.85, students: 0.65, officeWorkers: 0.55, commuters: 1 },
   },
   footwear_shop: {
     category: 'footwear',
@@ -104,7 +104,7 @@ export const PERSONAL_IDEAS = {
     closureRate: 0.11,
     minCatchmentPeople: 2500,
     spendingElasticity: 0.1,
-    groupWeights: { families: 0.5, students: 0.3, officeWorkers: 0.3, commuters: 1 },
+    groupWeights: { families: 0.55, students: 0.4, officeWorkers: 0.4, commuters: 1 },
   },
   garment_shop: {
     category: 'clothes',
@@ -125,7 +125,7 @@ export const PERSONAL_IDEAS = {
     closureRate: 0.13,
     minCatchmentPeople: 620,
     spendingElasticity: 0.2,
-    groupWeights: { families: 0.6, students: 0.3, officeWorkers: 0.3, commuters: 1 },
+    groupWeights: { families: 0.65, students: 0.4, officeWorkers: 0.4, commuters: 1 },
   },
   unisex_salon: {
     category: 'hairdresser',
@@ -146,6 +146,6 @@ export const PERSONAL_IDEAS = {
     closureRate: 0.1,
     minCatchmentPeople: 6700,
     spendingElasticity: 0.8,
-    groupWeights: { families: 0.7, students: 0.3, officeWorkers: 1, commuters: 0 },
+    groupWeights: { families: 0.75, students: 0.4, officeWorkers: 1, commuters: 0 },
   },
 } satisfies Record<string, Trade>;

@@ -57,6 +57,6 @@ export interface Trade {
   spendingElasticity: number;
   /** How often one person of each group buys, relative to the most frequent group. */
   groupWeights: GroupValues;
-  /** How often a person at a hospital buys, relative to an office worker; see `getHospitalFactor`. */
+  /** How often a person at a hospital buys, relative to an office worker; see `getPlaceFactor`. */
   hospitalFactor?: number;
 }
