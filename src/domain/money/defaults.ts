@@ -21,8 +21,8 @@ interface AreaRates {
 
 /** Unverified planning estimates. */
 const TIER_RATES: Record<AreaTier, AreaRates> = {
-  metro: { costIndex: 1.3, rentPerSqFt: 75, pitchFee: 4000, salary: 14_000 },
-  tier2: { costIndex: 1, rentPerSqFt: 42, pitchFee: 2500, salary: 11_000 },
+  metro: { costIndex: 1.3, rentPerSqFt: 75, pitchFee: 5000, salary: 14_000 },
+  tier2: { costIndex: 1, rentPerSqFt: 42, pitchFee: 3000, salary: 11_000 },
   tier3: { costIndex: 0.85, rentPerSqFt: 25, pitchFee: 1500, salary: 8500 },
   rural: { costIndex: 0.7, rentPerSqFt: 12, pitchFee: 600, salary: 7000 },
 };
