@@ -95,10 +95,10 @@ export async function removeScan(scanId: string): Promise<void> {
 }
 
 /** Stores `scan` as a recent scan, then removes the recent scans beyond the limit. */
-export function storeRecentScan(scan: ScanResult): Promise<void> {
+export function storeRecentScan(scan: ScanResult, delayMs = 0): Promise<void> {
   return enqueueIndexTask(async () => {
-    // The report is drawn first.
-    await yieldToEventLoop();
+    // Waiting inside the queue keeps a later save or clear-all behind this write.
+    await yieldToEventLoop(delayMs);
     if (!getEntry(scan.id)) await writeScan(scan, null);
     const recentEntries = getRecentEntries(useScanIndexStore.getState().entries);
     for (const { summary } of recentEntries.slice(MAX_RECENT_SCANS)) {

@@ -10,6 +10,9 @@ import { resetOnClear } from './liveState';
 import { describeWriteFailure, storeRecentScan, useScanIndexStore } from './useScanIndexStore';
 import { showToast } from './useToastStore';
 
+/** Long enough for the report's first render, its layout pass and the screen transition. */
+const STORE_DELAY_MS = 500;
+
 interface ScanState {
   /** Null until the user or the device has chosen a position. */
   pin: LatLng | null;
@@ -43,7 +46,7 @@ export function setCurrentScan(scan: ScanResult): void {
 export function recordScan(scan: ScanResult): void {
   setCurrentScan(scan);
   useScanStore.setState(({ freshScanIds }) => ({ freshScanIds: [...freshScanIds, scan.id] }));
-  storeRecentScan(scan).catch((error: unknown) =>
+  storeRecentScan(scan, STORE_DELAY_MS).catch((error: unknown) =>
     showToast({ tone: 'error', message: describeWriteFailure(error) }),
   );
 }

@@ -1,7 +1,7 @@
 const TIME_SLICE_MS = 16;
 
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+export function yieldToEventLoop(delayMs = 0): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
 /** Maps `items`, yielding to rendering and input whenever a frame's time has passed. */
