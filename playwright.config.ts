@@ -31,7 +31,7 @@ export default defineConfig({
     : {
         command: 'tsx dev/scripts/preview.ts',
         wait: { stdout: /Preview ready/ },
-        timeout: 600_000,
+        timeout: 900_000,
         gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
       },
 });

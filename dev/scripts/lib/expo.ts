@@ -1,6 +1,8 @@
 import type { ChildProcess } from 'node:child_process';
 import path from 'node:path';
 
+import { create } from 'axios';
+
 import { exitWithError, PROJECT_DIRECTORY } from './environment';
 import { startProcess, waitUntilListening } from './processes';
 
@@ -30,10 +32,12 @@ export async function startPreview(ports: Ports): Promise<string> {
   // Metro caches the inlined EXPO_PUBLIC_API_PORT of a production bundle.
   await waitUntilListening(startExpo(ports, ['--no-dev', '--minify', '--clear']), appUrl);
 
-  const html = await (await fetch(appUrl)).text();
+  // A cold build can outlast the fixed five-minute timeout of fetch; axios has none.
+  const client = create({ baseURL: appUrl, proxy: false, validateStatus: null });
+  const { data: html } = await client.get<string>('/');
   const [, bundlePath] = /<script src="([^"]+)"/.exec(html) ?? [];
-  const bundle = await fetch(new URL(bundlePath, appUrl));
-  if (!bundle.ok) exitWithError(`The preview did not build: ${await bundle.text()}`);
-  await bundle.arrayBuffer();
+  const bundle = await client.get<unknown>(bundlePath);
+  if (bundle.status !== 200)
+    exitWithError(`The preview did not build: ${JSON.stringify(bundle.data)}`);
   return appUrl;
 }
