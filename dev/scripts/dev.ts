@@ -19,7 +19,7 @@ async function startDevelopment(): Promise<void> {
   // A phone on the same network connects to this machine's address, so listen on all interfaces.
   const api = await startApi(apiPort, ['--host=0.0.0.0', '--reload', '--reload-dir=mauka']);
   console.log(`API: http://localhost:${apiPort}/docs  Preview: http://localhost:${appPort}`);
-  const expo = startExpo({ appPort, apiPort }, process.argv.slice(2));
+  const expo = startExpo(['start', `--port=${appPort}`, ...process.argv.slice(2)], apiPort);
   for (const child of [api, expo]) child.once('exit', (status) => process.exit(status ?? 0));
 }
 

@@ -10,7 +10,7 @@ async function servePreview(): Promise<void> {
   const apiPort = await getFreePort('E2E_API_PORT', 8100);
   const appPort = await getFreePort('E2E_APP_PORT', 8181);
   const [appUrl] = await Promise.all([
-    startPreview({ appPort, apiPort }),
+    startPreview(appPort, apiPort),
     startTemporaryApi(apiPort, {}),
   ]);
   console.log(`Preview ready at ${appUrl}`);
