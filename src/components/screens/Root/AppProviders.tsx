@@ -8,13 +8,17 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { queryClient } from '@/http/queryClient';
 import { i18n } from '@/services/i18n';
 
+import { NativeTheme } from './NativeTheme';
+
 export function AppProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <I18nextProvider i18n={i18n}>
           <QueryClientProvider client={queryClient}>
-            <ThemeScope>{children}</ThemeScope>
+            <NativeTheme>
+              <ThemeScope>{children}</ThemeScope>
+            </NativeTheme>
           </QueryClientProvider>
         </I18nextProvider>
       </KeyboardProvider>

@@ -9,14 +9,10 @@ import { Geist_800ExtraBold } from '@expo-google-fonts/geist/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
-import { colorScheme } from 'nativewind';
 import { type ReactElement, useEffect } from 'react';
 
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useLoanTablesRefresh } from '@/hooks/useLoanTables';
-import { useColors, useIsDark } from '@/hooks/useTheme';
-import { useSettingsStore } from '@/stores/useSettingsStore';
 
 import { AppProviders } from './AppProviders';
 import { ToastHost } from './ToastHost';
@@ -30,6 +26,12 @@ const FONTS = {
   Geist_800ExtraBold,
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a back swipe can start anywhere by default, which competes with panning a map.
+  fullScreenGestureEnabled: false,
+};
+
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactElement | null {
@@ -37,12 +39,6 @@ export function RootLayout(): ReactElement | null {
   const isStateLoaded = useAppStartup();
   useLoanTablesRefresh();
   const isReady = (areFontsLoaded || fontError !== null) && isStateLoaded;
-  const theme = useSettingsStore((state) => state.theme);
-  const isDark = useIsDark();
-  const colors = useColors();
-
-  // The keyboard and system dialogs follow the native colour scheme.
-  useEffect(() => colorScheme.set(theme), [theme]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -51,10 +47,7 @@ export function RootLayout(): ReactElement | null {
   if (!isReady) return null;
   return (
     <AppProviders>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
-      />
+      <Stack screenOptions={SCREEN_OPTIONS} />
       <ToastHost />
     </AppProviders>
   );
