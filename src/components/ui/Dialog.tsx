@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 import { Text } from './Text';
+
+const MARGIN = 16;
 
 interface DialogProps extends ModalWindowProps {
   title: string;
@@ -11,6 +14,7 @@ interface DialogProps extends ModalWindowProps {
 
 /** A centred card for a confirmation or a short form. It stays above the keyboard. */
 export function Dialog({ title, isOpen, onClose, children }: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     <ModalWindow isOpen={isOpen} onClose={onClose}>
       <KeyboardAvoidingView
@@ -18,7 +22,10 @@ export function Dialog({ title, isOpen, onClose, children }: DialogProps): React
         pointerEvents="box-none"
         style={{ flex: 1, justifyContent: 'center' }}
       >
-        <View className="mx-4 my-12 shrink rounded-3xl border border-line bg-card">
+        <View
+          className="mx-4 shrink rounded-3xl border border-line bg-card"
+          style={{ marginTop: insets.top + MARGIN, marginBottom: insets.bottom + MARGIN }}
+        >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-6">
             <Text variant="heading" role="heading" className="font-bold">
               {title}

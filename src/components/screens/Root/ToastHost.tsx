@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/Icon';
@@ -16,11 +17,19 @@ import { dismissToast, useToastStore } from '@/stores/useToastStore';
 const ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
+const MARGIN = 16;
+const CONTAINER_STYLE = {
+  position: 'absolute',
+  left: MARGIN,
+  right: MARGIN,
+  alignItems: 'center',
+} as const;
 
+/** Shows the current toast above the tab bar, or above the keyboard while it is open. */
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
   const toast = useToastStore((state) => state.toast);
-  const bottom = useTabBarInset() + 16;
+  const tabBarInset = useTabBarInset();
 
   useEffect(() => {
     if (!toast) return;
@@ -38,7 +47,11 @@ export function ToastHost(): ReactElement | null {
   };
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom }}>
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      offset={{ opened: tabBarInset }}
+      style={[CONTAINER_STYLE, { bottom: tabBarInset + MARGIN }]}
+    >
       <Animated.View entering={FadeInDown.duration(220)} style={{ maxWidth: '100%' }}>
         <View
           role="status"
@@ -65,6 +78,6 @@ export function ToastHost(): ReactElement | null {
           </Pressable>
         </View>
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
