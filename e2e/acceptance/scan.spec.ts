@@ -5,7 +5,7 @@ import { SECTOR_BY_CATEGORY } from '../../src/domain/scan/sectors';
 import { formatEstimate, formatInteger } from '../../src/utils/numbers';
 import { openIdeas } from '../support/ideas';
 import { allowLocation, denyLocation } from '../support/location';
-import { METRO_PIN, scanPin, submitScan, typeSearch } from '../support/scan';
+import { METRO_PIN, scanPin, submitScan, typeSearch, waitForSheet } from '../support/scan';
 import { expect, test } from '../support/test';
 
 const DEVICE_POSITION = createProjection(METRO_PIN).toLatLng({ x: 150, y: -100 });
@@ -131,13 +131,12 @@ test('the report is as it was left on returning from the ideas', async ({ page }
   await scanPin(page);
   await page.getByRole('radio', { name: 'Heatmap' }).click();
   const heading = page.getByRole('heading', { name: 'Busiest zones' });
-  await page.waitForTimeout(CAMERA_SETTLE_MS);
+  await waitForSheet(heading);
   const initialBox = await heading.boundingBox();
 
   await openIdeas(page);
   await page.waitForTimeout(CAMERA_SETTLE_MS);
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.waitForTimeout(CAMERA_SETTLE_MS);
 
-  expect(await heading.boundingBox()).toEqual(initialBox);
+  await expect.poll(() => heading.boundingBox()).toEqual(initialBox);
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect } from './test';
 import type { LatLng } from '../../src/domain/geo/distance';
@@ -24,6 +24,16 @@ export async function placePin(page: Page, pin: LatLng) {
   await page.getByRole('button', { name: /Drop the pin at these coordinates/ }).click();
 }
 
+/** Waits for a map's sheet to slide in; Playwright scrolls the page to click a moving `control`. */
+export async function waitForSheet(control: Locator) {
+  await expect(control).toBeInViewport();
+  await expect(async () => {
+    const box = await control.boundingBox();
+    await control.page().waitForTimeout(150);
+    expect(await control.boundingBox()).toEqual(box);
+  }).toPass({ intervals: [0] });
+}
+
 /** Taps Scan, waits for the report and returns the server's response. */
 export async function submitScan(page: Page): Promise<ScanResult> {
   const responsePromise = page.waitForResponse(
@@ -32,6 +42,7 @@ export async function submitScan(page: Page): Promise<ScanResult> {
   await getScanButton(page).click();
   const scan = await (await responsePromise).json();
   await expect(getIdeasButton(page)).toBeVisible();
+  await waitForSheet(page.getByRole('radio', { name: 'Heatmap' }));
   return scan;
 }
 

@@ -10,7 +10,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 
 import { BottomBar } from '@/components/ui/Screen';
 import { SHADOWS } from '@/constants/shadows';
@@ -56,7 +56,10 @@ export function MapSheetLayout({
 }: MapSheetLayoutProps): ReactElement {
   const colors = useColors();
   const sheetRef = useRef<BottomSheet>(null);
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [snapIndex, setSnapIndex] = useState(SNAP_INDEX.half);
+  const isCollapsed = snapIndex === SNAP_INDEX.collapsed;
+  // In a hidden screen with no height the sheet loses its stop, so it mounts afresh at `openingIndex`.
+  const [openingIndex, setOpeningIndex] = useState<number | null>(SNAP_INDEX.half);
   const halfHeight = Math.round(useWindowDimensions().height * HALF_SHARE_OF_WINDOW);
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, halfHeight, '100%'], [halfHeight]);
 
@@ -65,9 +68,13 @@ export function MapSheetLayout({
     expandSheet: () => sheetRef.current?.snapToIndex(SNAP_INDEX.expanded),
   }));
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setOpeningIndex(nativeEvent.layout.height === 0 ? null : (openingIndex ?? snapIndex));
+  }
+
   return (
     <>
-      <View className="flex-1 overflow-hidden">
+      <View className="flex-1 overflow-hidden" onLayout={handleLayout}>
         <AreaMap
           {...map}
           padding={{ top: 0, bottom: isCollapsed ? COLLAPSED_HEIGHT : halfHeight }}
@@ -75,30 +82,32 @@ export function MapSheetLayout({
         <View pointerEvents="box-none" className="absolute inset-x-3 top-3">
           {mapOverlay}
         </View>
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          index={SNAP_INDEX.half}
-          snapPoints={snapPoints}
-          enableDynamicSizing={false}
-          animateOnMount={false}
-          onChange={(index) => setIsCollapsed(index === SNAP_INDEX.collapsed)}
-          backgroundStyle={[
-            SHADOWS.sheet,
-            {
-              backgroundColor: colors.page,
-              borderRadius: SHEET_RADIUS,
-              borderBottomLeftRadius: 0,
-              borderBottomRightRadius: 0,
-              borderTopWidth: 1,
-              borderColor: colors.line,
-            },
-          ]}
-          handleIndicatorStyle={{ backgroundColor: colors.handle, width: 56, height: 5 }}
-        >
-          {sheetHeader ? <View className="px-4 pb-3">{sheetHeader}</View> : null}
-          <Deferred>{children}</Deferred>
-        </BottomSheet>
+        {openingIndex !== null && (
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            index={openingIndex}
+            snapPoints={snapPoints}
+            enableDynamicSizing={false}
+            animateOnMount={false}
+            onChange={setSnapIndex}
+            backgroundStyle={[
+              SHADOWS.sheet,
+              {
+                backgroundColor: colors.page,
+                borderRadius: SHEET_RADIUS,
+                borderBottomLeftRadius: 0,
+                borderBottomRightRadius: 0,
+                borderTopWidth: 1,
+                borderColor: colors.line,
+              },
+            ]}
+            handleIndicatorStyle={{ backgroundColor: colors.handle, width: 56, height: 5 }}
+          >
+            {sheetHeader ? <View className="px-4 pb-3">{sheetHeader}</View> : null}
+            <Deferred>{children}</Deferred>
+          </BottomSheet>
+        )}
       </View>
       {bottomBar ? <BottomBar>{bottomBar}</BottomBar> : null}
     </>

@@ -4,6 +4,7 @@ import orderBy from 'lodash/orderBy';
 import { createLandmarkFinder, type Landmark } from './landmarks';
 import type { ScanResult } from './types';
 import { createProjection, getDistanceM, type LatLng, type Projection } from '../geo/distance';
+import { getPoisWithBuffer, getShopsWithBuffer } from './buffer';
 
 export const ZONE_RADIUS_M = 150;
 
@@ -36,11 +37,11 @@ function createCounter(projection: Projection, places: LatLng[]): (point: LatLng
 /** Returns the peaks of the heatmap, busiest first, each named by a different landmark. */
 export function findBusiestZones(scan: ScanResult): BusyZone[] {
   const projection = createProjection(scan);
-  const countShops = createCounter(projection, [...scan.competitors, ...scan.bufferCompetitors]);
+  const countShops = createCounter(projection, getShopsWithBuffer(scan));
   // A supplier is also listed as a shop.
   const countPois = createCounter(
     projection,
-    [...scan.pois, ...scan.bufferPois].filter(({ kind }) => kind !== 'supplier'),
+    getPoisWithBuffer(scan).filter(({ kind }) => kind !== 'supplier'),
   );
   const findLandmark = createLandmarkFinder(scan);
   const minSeparationM = Math.max(2 * ZONE_RADIUS_M, SEPARATION_SHARE * scan.radiusM);

@@ -2,6 +2,7 @@ import minBy from 'lodash/minBy';
 
 import type { PoiType, ScanResult } from './types';
 import { createProjection, type LatLng } from '../geo/distance';
+import { getPoisWithBuffer } from './buffer';
 
 export interface Landmark extends LatLng {
   name: string;
@@ -48,7 +49,7 @@ function toCandidate(
  * one, else the nearest named shop, else the nearest locality, else null.
  */
 export function createLandmarkFinder(scan: ScanResult): LandmarkFinder {
-  const pois = [...scan.pois, ...scan.bufferPois];
+  const pois = getPoisWithBuffer(scan);
   const getPoiCandidates = (reachTable: ReachTable): Candidate[] =>
     pois.flatMap((poi) => {
       const reachM = reachTable[poi.type];
