@@ -9,11 +9,17 @@ import Store from 'lucide-react-native/icons/store';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wrench from 'lucide-react-native/icons/wrench';
 
-import type { Sector } from '@/domain/scan/sectors';
+import { type Sector, SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
+import type { Category } from '@/domain/scan/types';
 
 import type { ColorName } from './colors';
 
-export const SECTOR_STYLES: Record<Sector, { icon: LucideIcon; color: ColorName }> = {
+interface SectorStyle {
+  icon: LucideIcon;
+  color: ColorName;
+}
+
+export const SECTOR_STYLES: Record<Sector, SectorStyle> = {
   food: { icon: Utensils, color: 'ochre' },
   dailyNeeds: { icon: ShoppingBasket, color: 'green' },
   fashion: { icon: Shirt, color: 'pink' },
@@ -24,3 +30,7 @@ export const SECTOR_STYLES: Record<Sector, { icon: LucideIcon; color: ColorName 
   services: { icon: Wrench, color: 'teal' },
   other: { icon: Store, color: 'stone' },
 };
+
+export function getCategoryStyle(category: Category): SectorStyle {
+  return SECTOR_STYLES[SECTOR_BY_CATEGORY[category]];
+}

@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { MS_PER_HOUR } from '@/constants/time';
 import {
   recheckExpiry,
   refreshEntitlement,
@@ -10,7 +11,7 @@ import {
 import { useServices } from './useServices';
 
 /** A delay beyond 2³¹ ms overflows, and a yearly plan is longer, so the timer is renewed. */
-const MAX_TIMER_DELAY_MS = 60 * 60 * 1000;
+const MAX_TIMER_DELAY_MS = MS_PER_HOUR;
 
 /** Calls `callback` once the clock reaches `timestamp`; returns a function that cancels it. */
 function scheduleAt(timestamp: number, callback: () => void): () => void {

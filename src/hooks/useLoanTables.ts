@@ -1,8 +1,9 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { MS_PER_HOUR } from '@/constants/time';
 import type { LoanTables } from '@/domain/loans/tables';
-import { fetchLoanTables } from '@/http/loanTables';
+import { getLoanTables } from '@/http/loanTables';
 import { queryClient } from '@/http/queryClient';
 import { useLoanTablesStore } from '@/stores/useLoanTablesStore';
 import { useScanStore } from '@/stores/useScanStore';
@@ -10,12 +11,12 @@ import { useScanStore } from '@/stores/useScanStore';
 import { useIsOffline } from './useIsOffline';
 import { usePersistedState } from './usePersistedState';
 
-const REFRESH_INTERVAL_MS = 60 * 60 * 1000;
+const REFRESH_INTERVAL_MS = MS_PER_HOUR;
 
 const loanTablesQuery = queryOptions({
   queryKey: ['loanTables'],
   queryFn: async () => {
-    const tables = await fetchLoanTables();
+    const tables = await getLoanTables();
     useLoanTablesStore.setState({ tables });
     return tables;
   },

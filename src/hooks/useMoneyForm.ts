@@ -7,7 +7,7 @@ import { getSiteEstimates, projectMoney } from '@/domain/money/projection';
 import type { MoneyInputs, MoneyPlan } from '@/domain/money/types';
 import type { ScanResult } from '@/domain/scan/types';
 import type { MoneyState } from '@/stores/moneyStore';
-import { formatDecimal } from '@/utils/describeMoney';
+import { formatDecimal } from '@/utils/numbers';
 
 export interface MoneyForm {
   texts: MoneyTexts;

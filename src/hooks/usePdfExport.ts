@@ -7,7 +7,7 @@ import { useSettingsStore } from '@/stores/useSettingsStore';
 
 import { useServices } from './useServices';
 
-export interface PdfExport {
+interface PdfExport {
   status: 'idle' | 'exporting' | 'failed';
   exportPlan: (content: PlanContent) => Promise<void>;
 }

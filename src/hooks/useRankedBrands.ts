@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { MS_PER_HOUR } from '@/constants/time';
 import { rankBrands, type RankedBrand } from '@/domain/franchise/rankBrands';
 import type { FranchiseData, OutletSweep } from '@/domain/franchise/types';
 import type { LatLng } from '@/domain/geo/distance';
@@ -12,14 +13,13 @@ import { useQuotedRadiusStore } from '@/stores/useQuotedRadiusStore';
 import { useIsOffline } from './useIsOffline';
 import { usePersistedState } from './usePersistedState';
 
-const STALE_TIME_MS = 60 * 60 * 1000;
+const STALE_TIME_MS = MS_PER_HOUR;
 
 export type PendingRanking =
   | { status: 'loading' | 'offline' }
   | { status: 'failed'; failure: RequestFailure; retry: () => void };
 
-export type BrandRanking =
-  { status: 'ready'; brands: RankedBrand[]; sweep: OutletSweep } | PendingRanking;
+type BrandRanking = { status: 'ready'; brands: RankedBrand[]; sweep: OutletSweep } | PendingRanking;
 
 async function fetchFranchiseData(pin: LatLng, signal: AbortSignal): Promise<FranchiseData> {
   const [brands, sweep] = await Promise.all([getBrands(pin, signal), getOutlets(pin, signal)]);

@@ -4,7 +4,7 @@ import type { LatLng } from '@/domain/geo/distance';
 import type { BudgetBand } from '@/domain/ideas/budget';
 import { sortByLatestScan } from '@/domain/saved/entries';
 import type { Sector } from '@/domain/scan/sectors';
-import type { RadiusM, ScanResult } from '@/domain/scan/types';
+import type { RadiusM, ScanRequest, ScanResult } from '@/domain/scan/types';
 
 import { resetOnClear } from './liveState';
 import { describeWriteFailure, storeRecentScan, useScanIndexStore } from './useScanIndexStore';
@@ -61,10 +61,12 @@ export function useIsScanFromStorage(scanId: string): boolean {
   return useScanStore(({ freshScanIds }) => !freshScanIds.includes(scanId));
 }
 
+export function movePinToScan({ lat, lng, radiusM }: ScanRequest): void {
+  useScanStore.setState({ pin: { lat, lng }, radiusM });
+}
+
 /** Puts the pin where the user last scanned. */
 export function restoreLastPin(): void {
   const [latestEntry] = sortByLatestScan(useScanIndexStore.getState().entries);
-  if (!latestEntry || useScanStore.getState().pin) return;
-  const { lat, lng, radiusM } = latestEntry.summary;
-  useScanStore.setState({ pin: { lat, lng }, radiusM });
+  if (latestEntry && !useScanStore.getState().pin) movePinToScan(latestEntry.summary);
 }

@@ -14,7 +14,7 @@ import serverLoanTables from '../../server/mauka/data/loan_tables.json';
 /** The table that the server ships. */
 export const LOAN_TABLES = loanTablesSchema.parse(serverLoanTables);
 
-export function getIdea(scan: ScanResult, ideaId: IdeaId): Idea {
+function getIdea(scan: ScanResult, ideaId: IdeaId): Idea {
   return rankIdeas(scan).filter(({ id }) => id === ideaId)[0];
 }
 

@@ -3,23 +3,6 @@ import type { Projection } from '@/domain/money/types';
 import { t } from '@/services/i18n';
 
 import { formatMoney, formatMoneyRange } from './format';
-import { formatInteger } from './numbers';
-
-const MAX_DECIMAL_COUNT = 4;
-
-/** Formats a value of 0 or more with its decimals, so that a sum can be checked: 1,234.5. */
-export function formatDecimal(value: number): string {
-  const [whole, fraction] = String(Number(value.toFixed(MAX_DECIMAL_COUNT))).split('.');
-  return formatInteger(Number(whole)) + (fraction ? `.${fraction}` : '');
-}
-
-export function formatExactPercent(share: number): string {
-  return `${formatDecimal(share * 100)}%`;
-}
-
-export function formatExactRupees(amount: number): string {
-  return `₹${formatDecimal(amount)}`;
-}
 
 export function describeBreakEven(month: number | null): string {
   return month === null ? t('money.noBreakEven') : t('money.breakEvenMonth', { month });

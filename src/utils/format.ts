@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@/constants/time';
 import {
   FEET_PER_MILE,
   METRES_PER_UNIT,
@@ -7,11 +8,10 @@ import {
 import type { OpeningHours } from '@/domain/scan/types';
 import { t } from '@/services/i18n';
 
-import { formatInteger, MINUS_SIGN, roundToSignificantDigits } from './numbers';
+import { formatDecimal, formatInteger, MINUS_SIGN, roundToSignificantDigits } from './numbers';
 
 const LAKH = 100_000;
 const CRORE = 100 * LAKH;
-const MINUTES_PER_DAY = 24 * 60;
 
 interface ScaledAmount {
   digits: string;
@@ -34,7 +34,12 @@ function getRupeePrefix(amount: number): string {
   return Math.round(amount) < 0 ? `${MINUS_SIGN}₹` : '₹';
 }
 
-/** Formats an exact amount: ₹1,23,456 or −₹4,500. */
+/** Formats an amount of 0 or more with its paise: ₹12.5. */
+export function formatExactRupees(amount: number): string {
+  return `₹${formatDecimal(amount)}`;
+}
+
+/** Formats an amount to the rupee: ₹1,23,456 or −₹4,500. */
 export function formatRupees(amount: number): string {
   return getRupeePrefix(amount) + formatInteger(Math.abs(amount));
 }
@@ -83,7 +88,7 @@ export function formatArea(areaM2: number, unitSystem: UnitSystem): string {
 }
 
 /** Formats `minutes` after midnight, which may fall on the next day: 9 am, 10:30 pm. */
-export function formatClockTime(minutes: number): string {
+function formatClockTime(minutes: number): string {
   const hour = Math.floor((minutes % MINUTES_PER_DAY) / 60);
   const minute = minutes % 60;
   const time = `${hour % 12 || 12}${minute ? `:${String(minute).padStart(2, '0')}` : ''}`;

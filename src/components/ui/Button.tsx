@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/useTheme';
 import { mergeClasses } from '@/utils/mergeClasses';
 
@@ -60,7 +61,7 @@ export function Button({
         variant="strong"
         className={mergeClasses('shrink text-center', !isCompact && 'text-[16px] leading-[22px]')}
         style={{ color: colors[color] }}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}
       </Text>

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
 import { SHADOWS } from '@/constants/shadows';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 
 import { Text } from './Text';
 
@@ -41,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
               <Text
                 variant="label"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 className={isSelected ? 'font-bold text-onThumb' : undefined}
               >
                 {option.label}

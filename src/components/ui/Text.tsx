@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { mergeClasses } from '@/utils/mergeClasses';
 
 const VARIANTS = {
@@ -17,7 +18,6 @@ const VARIANTS = {
 } as const;
 
 const DISPLAY_VARIANTS: TextVariant[] = ['hero', 'title', 'heading'];
-const DISPLAY_MAX_FONT_SCALE = 1.15;
 
 type TextVariant = keyof typeof VARIANTS;
 
@@ -30,7 +30,7 @@ export function Text({ variant = 'body', className, ...props }: TextProps): Reac
     <NativeText
       className={mergeClasses(VARIANTS[variant], className)}
       maxFontSizeMultiplier={
-        DISPLAY_VARIANTS.includes(variant) ? DISPLAY_MAX_FONT_SCALE : undefined
+        DISPLAY_VARIANTS.includes(variant) ? MAX_COMPACT_FONT_SCALE : undefined
       }
       {...props}
     />

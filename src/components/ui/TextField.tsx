@@ -11,7 +11,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   prefix?: string;
   suffix?: string;
-  hint?: string;
   error?: string;
 }
 
@@ -19,7 +18,6 @@ export function TextField({
   label,
   prefix,
   suffix,
-  hint,
   error,
   className,
   ...inputProps
@@ -39,7 +37,7 @@ export function TextField({
         {prefix && <Text className="text-[16px] text-muted">{prefix}</Text>}
         <TextInput
           aria-label={label}
-          accessibilityHint={error ?? hint}
+          accessibilityHint={error}
           placeholderTextColor={colors.muted}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -52,9 +50,7 @@ export function TextField({
         <Text variant="caption" role="alert" className="text-danger">
           {error}
         </Text>
-      ) : (
-        hint && <Text variant="caption">{hint}</Text>
-      )}
+      ) : null}
     </View>
   );
 }

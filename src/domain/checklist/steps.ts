@@ -54,7 +54,7 @@ export function buildChecklist({
   licences,
   staffCount,
 }: Pick<Trade, 'premises' | 'licences' | 'staffCount'>): PhaseSteps[] {
-  const isRented = PREMISES_STEPS[premises] === RENTED_PREMISES_STEPS;
+  const isRented = premises === 'shop' || premises === 'upperFloor';
   const shopSteps: Step[] = isRented ? ['shopAct', 'gst'] : [];
   const staffSteps: Step[] = staffCount > 0 ? ['hireStaff'] : [];
   return [

@@ -10,7 +10,7 @@ import type { ShopSize } from './types';
 export const MIN_SIDE_M = 1;
 export const MAX_SIDE_M = 50;
 
-export type SideError = ParseError | 'outOfRange';
+type SideError = ParseError | 'outOfRange';
 
 /** Parses one side of a shop to metres. */
 export function parseSide(

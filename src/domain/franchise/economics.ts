@@ -42,7 +42,7 @@ type OutletFormat = Pick<BrandEconomics, 'areaSqFt' | 'typicalBills' | 'grossMar
 
 /**
  * Returns the mean known royalty of the brands in a trade, or 0 without one. Taking an unknown
- * royalty as none would rank the least open brands first.
+ * royalty as none would rank the brands that disclose least first.
  */
 export function getPeerRoyalty(brands: readonly FranchiseBrand[], ideaId: string): number {
   const peers = brands.filter((brand) => brand.ideaId === ideaId && brand.royalty !== null);

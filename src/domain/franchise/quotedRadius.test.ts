@@ -11,6 +11,7 @@ describe('parseQuotedRadius', () => {
     ['800 metres', 'feet', 800],
     ['1000 ft', 'metres', 304.8],
     ['10000', 'metres', 10_000],
+    ['164', 'feet', 49.987],
   ])('reads "%s" in %s as %d m', (text, unitSystem, expected) => {
     expect(parseQuotedRadius(text, unitSystem).radiusM).toBeCloseTo(expected);
   });

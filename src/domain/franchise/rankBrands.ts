@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 
-import { rankIdeas } from '@/domain/ideas/rankIdeas';
+import { hasRealDemand, rankIdeas } from '@/domain/ideas/rankIdeas';
 import type { Idea } from '@/domain/ideas/types';
 import type { ScanResult } from '@/domain/scan/types';
 
@@ -12,7 +12,7 @@ import type { FranchiseBrand, FranchiseData, QuotedRadii } from './types';
 
 export const BRAND_FACTORS = ['profitMargin', 'payback', 'territory'] as const;
 
-export type BrandFactor = (typeof BRAND_FACTORS)[number];
+type BrandFactor = (typeof BRAND_FACTORS)[number];
 
 export const BRAND_FACTOR_WEIGHTS: Record<BrandFactor, number> = {
   profitMargin: 0.4,
@@ -47,6 +47,8 @@ export interface RankedBrand {
   territory: Territory;
   /** Null for a brand that is closed to individuals or cannot be modelled. */
   estimate: BrandEstimate | null;
+  /** False where the scan has no real demand, so that neither `rank` nor the score is shown. */
+  hasDemand: boolean;
 }
 
 function getPaybackScore(paybackMonth: number | null): number {
@@ -73,12 +75,13 @@ export function rankBrands(
   quotedRadii: QuotedRadii = {},
 ): RankedBrand[] {
   const ideas = rankIdeas(scan);
+  const hasDemand = hasRealDemand(ideas);
   const assessments = brands.map((brand) => {
     const idea = ideas.find(({ id }) => id === brand.ideaId) ?? null;
     const territory = checkTerritory(brand, sweep, quotedRadii[brand.id]);
     const economics = idea && estimateEconomics(brand, idea, scan, getPeerRoyalty(brands, idea.id));
     const estimate = economics && scoreBrand(economics, territory.verdict);
-    return { brand, idea, territory, estimate };
+    return { brand, idea, territory, estimate, hasDemand };
   });
   return orderBy(
     assessments,

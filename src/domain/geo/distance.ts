@@ -54,7 +54,7 @@ const DIRECTIONS = [
   'northWest',
 ] as const;
 
-export type Direction = (typeof DIRECTIONS)[number];
+type Direction = (typeof DIRECTIONS)[number];
 
 /** Returns the nearest of the eight compass directions from `from` to `to`. */
 export function getDirection(from: LatLng, to: LatLng): Direction {

@@ -18,12 +18,12 @@ const LOAN_FITS = ['possible', 'restricted', 'unlikely'] as const;
 
 export type LoanFit = (typeof LOAN_FITS)[number];
 
-export type LoanCaveat = LoanCondition | 'ended' | 'excluded_trade';
+type LoanCaveat = LoanCondition | 'ended' | 'excluded_trade';
 
 export interface LoanMatch {
   scheme: LoanScheme;
   fit: LoanFit;
-  /** The reasons for a `fit` other than `possible`, the gravest first. */
+  /** The reasons for a `fit` other than `possible`, the most severe first. */
   caveats: LoanCaveat[];
 }
 

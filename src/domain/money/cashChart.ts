@@ -1,14 +1,14 @@
 import type { CashFlowMonth } from './types';
 
 /** `top` and `height` are shares of the chart's height, measured from its top. */
-export interface CashBar {
+interface CashBar {
   month: number;
   isNegative: boolean;
   top: number;
   height: number;
 }
 
-export interface CashChartLayout {
+interface CashChartLayout {
   /** The zero line, as a share of the chart's height from its top. */
   baseline: number;
   bars: CashBar[];

@@ -2,7 +2,7 @@ import { hasRealDemand } from '@/domain/ideas/rankIdeas';
 import type { Confidence, Idea } from '@/domain/ideas/types';
 
 /** Why a projection should not be relied on. */
-export type PlanWarning = 'noDemand' | 'fewBusinesses';
+type PlanWarning = 'noDemand' | 'fewBusinesses';
 
 export function getPlanWarning(idea: Idea): PlanWarning | null {
   if (!hasRealDemand([idea])) return 'noDemand';

@@ -42,7 +42,7 @@ function roundAmount(amount: number): number {
   return Math.round(amount / AMOUNT_STEP) * AMOUNT_STEP;
 }
 
-/** Returns a rate of the area's tier, scaled by how dear the area is for that tier. */
+/** Returns a rate of the area's tier, scaled by `area.costIndex` over the tier's. */
 function getLocalRate(area: Area, rateName: Exclude<keyof AreaRates, 'costIndex'>): number {
   const rates = TIER_RATES[area.areaTier];
   return (rates[rateName] * area.costIndex) / rates.costIndex;

@@ -5,6 +5,7 @@ import type { CustomerGroup, GroupValues, Trade } from '@/domain/ideas/catalogue
 import { getCustomerGroups } from '@/domain/ideas/demand';
 import { getPoiDistanceM, GROUP_BY_POI_KIND } from '@/domain/ideas/people';
 import { createResidentCounter } from '@/domain/ideas/residents';
+import { getPoisWithBuffer, getShopsWithBuffer } from '@/domain/scan/buffer';
 import type { ScanResult } from '@/domain/scan/types';
 
 import { type ScoredSite, scoreSites, type SpotFactor } from './scoreSites';
@@ -56,7 +57,7 @@ function countWalkablePeople(scan: ScanResult, position: LatLng): GroupValues {
   const offset = createProjection(scan).toOffset(position);
   const families = createResidentCounter(scan)(offset, WALKING_RADIUS_M);
   const people = { students: 0, officeWorkers: 0, families, commuters: 0 };
-  for (const poi of scan.pois.concat(scan.bufferPois)) {
+  for (const poi of getPoisWithBuffer(scan)) {
     const group = GROUP_BY_POI_KIND[poi.kind];
     if (group !== null && getPoiDistanceM(projection, poi) <= WALKING_RADIUS_M) {
       people[group] += poi.headcount;
@@ -67,9 +68,7 @@ function countWalkablePeople(scan: ScanResult, position: LatLng): GroupValues {
 
 function countNearbyBusinesses(scan: ScanResult, position: LatLng): number {
   const { getDistanceM } = createProjection(position);
-  return scan.competitors
-    .concat(scan.bufferCompetitors)
-    .filter((shop) => getDistanceM(shop) <= ACTIVITY_RADIUS_M).length;
+  return getShopsWithBuffer(scan).filter((shop) => getDistanceM(shop) <= ACTIVITY_RADIUS_M).length;
 }
 
 function buildSpot(

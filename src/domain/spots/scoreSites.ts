@@ -16,7 +16,7 @@ export const SPOT_FACTOR_WEIGHTS: Record<SpotFactor, number> = {
   competitorDistance: 0.2,
   customers: 0.4,
 };
-/** A competitor this far away takes no more custom than a farther one. */
+/** A competitor this far away takes no more customers than a farther one. */
 export const FULL_SCORE_COMPETITOR_DISTANCE_M = 500;
 
 /** The activity that scores 100 at the least, so that three village shops are not a market. */

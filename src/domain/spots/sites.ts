@@ -5,6 +5,7 @@ import { createProjection, type LatLng, type Offset } from '@/domain/geo/distanc
 import type { Trade } from '@/domain/ideas/catalogue';
 import { getPlaceFactor, GROUP_BY_POI_KIND } from '@/domain/ideas/people';
 import { createResidentCounter } from '@/domain/ideas/residents';
+import { getPoisWithBuffer, getShopsWithBuffer } from '@/domain/scan/buffer';
 import type { Poi, ScanResult } from '@/domain/scan/types';
 
 export const GRID_STEP_M = 100;
@@ -140,8 +141,8 @@ function addCustomers(search: SiteSearch, poi: Poi, customers: number): void {
 
 /** Measures every grid point in the scan radius that could hold a shop. */
 export function measureSites(scan: ScanResult, trade: Trade): Site[] {
-  const shops = scan.competitors.concat(scan.bufferCompetitors);
-  const pois = scan.pois.concat(scan.bufferPois);
+  const shops = getShopsWithBuffer(scan);
+  const pois = getPoisWithBuffer(scan);
 
   const grid = createGrid(scan.radiusM);
   const searchGrid = createSiteSearch(scan, grid);

@@ -10,6 +10,12 @@ export const common = {
   hideWorking: 'Hide the working',
   estimatesNote:
     'These are modelled estimates, not guarantees. Visit the spot on a few different days and count the crowd yourself before you commit any money.',
+  fewBusinesses: 'Few mapped businesses here — estimates are low confidence.',
+  numberErrors: {
+    empty: 'Enter a number, like {{example}}.',
+    notANumber: 'This is not a number. Write it like {{example}}.',
+    ambiguous: 'Check the commas and dots. Write it like {{example}}.',
+  },
   score: 'Score {{score}} out of 100',
   tabs: { index: 'Scan', saved: 'Saved', franchise: 'Franchise', settings: 'Settings' },
   notFound: {

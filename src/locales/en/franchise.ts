@@ -113,9 +113,6 @@ export const franchise = {
     save: 'Save',
     remove: 'Remove my figure',
     errors: {
-      empty: 'Enter a number, like {{example}}.',
-      notANumber: 'This is not a number. Write it like {{example}}.',
-      ambiguous: 'Check the commas and dots. Write it like {{example}}.',
       tooSmall: 'That is less than {{min}}. Write it like {{example}}.',
       tooLarge: 'We can check a radius of up to {{max}}.',
     },

@@ -162,6 +162,5 @@ export const ideaDetail = {
     headcount: '{{type}} · about {{people}} people',
     unnamed: 'Unnamed {{noun}}',
     noName: 'No name on the map',
-    atPin: 'At the pin',
   },
 } as const;

@@ -28,7 +28,6 @@ export const ideas = {
     message: 'See them all with Mauka Premium',
     noneFree: 'None of your free top three ideas is in this category.',
   },
-  fewBusinesses: 'Few mapped businesses here — estimates are low confidence.',
   noMatch: {
     title: 'No idea fits these filters',
     message: 'Try another budget or category.',

@@ -85,11 +85,6 @@ export const money = {
       tooPrecise: 'Use at most two decimals.',
     },
   },
-  errors: {
-    empty: 'Enter a number, like {{example}}.',
-    notANumber: 'This is not a number. Write it like {{example}}.',
-    ambiguous: 'Check the commas and dots. Write it like {{example}}.',
-  },
   table: {
     heading: 'Month by month',
     note: 'In rupees, at the middle of our estimate. Cash starts at {{cash}}, for the setup.',

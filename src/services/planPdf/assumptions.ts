@@ -1,8 +1,8 @@
 import { getDefaultInputs } from '@/domain/money/defaults';
 import type { MoneyField } from '@/domain/money/fields';
 import { t } from '@/services/i18n';
-import { formatDecimal, formatExactPercent, formatExactRupees } from '@/utils/describeMoney';
-import { formatInteger } from '@/utils/numbers';
+import { formatExactRupees } from '@/utils/format';
+import { formatDecimal, formatExactPercent, formatInteger } from '@/utils/numbers';
 
 import { type Html, html } from './html';
 import type { PlanPage } from './types';

@@ -1,11 +1,12 @@
-import { getIdeaCompetitors, getSourcePlaces } from '@/domain/ideas/evidence';
+import { getIdeaCompetitors } from '@/domain/ideas/evidence';
 import { CATCHMENT_RADIUS_M } from '@/domain/ideas/people';
 import type { GroupEstimate } from '@/domain/ideas/types';
 import { getPlanConfidence, getPlanWarning } from '@/domain/money/confidence';
 import { t } from '@/services/i18n';
+import { describeSourcePlaces, formatWalkIns } from '@/utils/describeIdea';
 import { describeCount, describeReason } from '@/utils/describeReason';
 import { formatDistance } from '@/utils/format';
-import { formatEstimate, formatInteger } from '@/utils/numbers';
+import { formatEstimate } from '@/utils/numbers';
 
 import { type Html, html } from './html';
 import type { PlanPage } from './types';
@@ -13,18 +14,12 @@ import type { PlanPage } from './types';
 const NAMED_COMPETITOR_COUNT = 3;
 
 function renderGroup({ scan }: PlanPage, estimate: GroupEstimate): Html {
-  const places = getSourcePlaces(scan, estimate);
-  const [nearest] = places;
-  const name =
-    places.find((place) => place.name)?.name ?? (nearest && t(`poiTypes.${nearest.type}`));
-  const more =
-    places.length > 1 && t('ideaDetail.walkIns.morePlaces', { count: places.length - 1 });
-  const noPlaces = estimate.people > 0 ? 'residentsOnly' : 'noPlaces';
+  const { example, remainder } = describeSourcePlaces(scan, estimate);
   return html`<tr>
     <td>${t(`ideaDetail.groups.${estimate.group}`)}</td>
     <td class="number">${formatEstimate(estimate.people)}</td>
-    <td class="number">${formatInteger(estimate.walkIns)}</td>
-    <td>${name ?? t(`ideaDetail.walkIns.${noPlaces}`)} ${more}</td>
+    <td class="number">${formatWalkIns(estimate.walkIns)}</td>
+    <td>${example} ${remainder}</td>
   </tr>`;
 }
 

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { SCAN_RADII_M } from '@/domain/scan/defaults';
 import { CATEGORIES } from '@/domain/scan/sectors';
 
 const category = z.enum(CATEGORIES);
 const position = { lat: z.number(), lng: z.number() };
 
-export const radiusSchema = z.literal([500, 1000, 2000, 3000]);
+export const radiusSchema = z.literal(SCAN_RADII_M);
 
 const competitor = z.object({
   placeId: z.string(),

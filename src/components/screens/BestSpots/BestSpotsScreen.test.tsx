@@ -5,6 +5,7 @@ import { findBestSpots } from '@/domain/spots/findBestSpots';
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import { seedScan, seedSubscription } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
 import {
   buildBusyScan,
@@ -84,7 +85,7 @@ test('"Scan this spot" scans the chosen spot and opens its report', async () => 
   await openSpots();
 
   await fireEvent.press(screen.getByRole('radio', { name: '2' }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Scan this spot' }));
+  await pressButton('Scan this spot');
 
   expect(await screen.findByRole('heading', { name: 'Domlur' })).toBeOnTheScreen();
   expect(JSON.parse(handleScan.mock.calls[0][0].data)).toEqual({ lat, lng, radiusM: 1000 });

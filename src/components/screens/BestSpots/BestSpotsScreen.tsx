@@ -10,8 +10,8 @@ import { Header } from '@/components/ui/Header';
 import { SampleDataBadge } from '@/components/ui/SampleDataNotice';
 import { Screen } from '@/components/ui/Screen';
 import { CATALOGUE } from '@/domain/ideas/catalogue';
-import { splitAddress } from '@/domain/scan/address';
 import { findBestSpots } from '@/domain/spots/findBestSpots';
+import { describeIdeaInArea } from '@/utils/describeIdea';
 
 import { CompetitorLegend } from './CompetitorLegend';
 import { ScanSpotButton } from './ScanSpotButton';
@@ -31,7 +31,7 @@ function BestSpots({ scan, idea }: IdeaScreenProps): ReactElement {
     <Screen>
       <Header
         title={t('spots.title')}
-        subtitle={`${t(`ideaNames.${idea.id}`)} · ${splitAddress(scan.address).area}`}
+        subtitle={describeIdeaInArea(idea, scan)}
         trailing={<SampleDataBadge scan={scan} />}
       />
       {selectedSpot ? (

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GroupDot } from '@/components/ideas/GroupDot';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { WorkingDisclosure, WorkingSteps } from '@/components/ui/Working';
-import { GROUP_COLORS } from '@/constants/groupColors';
 import { hasFewBusinesses } from '@/domain/scan/mappingLevel';
 import type { ScanResult } from '@/domain/scan/types';
 import type { SpotCandidate } from '@/domain/spots/findBestSpots';
@@ -16,7 +16,6 @@ import {
 } from '@/domain/spots/scoreSites';
 import { ACTIVITY_RADIUS_M, WALKING_DISTANCE_M } from '@/domain/spots/sites';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
-import { useColors } from '@/hooks/useTheme';
 import { buildScoreSteps } from '@/utils/buildScoreSteps';
 import { formatEstimate } from '@/utils/numbers';
 
@@ -34,7 +33,6 @@ interface SpotEvidenceProps {
 /** The spot's customers by group, and the working of its score. */
 export function SpotEvidence({ scan, spot }: SpotEvidenceProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const formatDistance = useFormatDistance();
   const factors = SPOT_FACTORS.map((factor) => ({
     label: t(`spots.${factor}.label`),
@@ -57,10 +55,7 @@ export function SpotEvidence({ scan, spot }: SpotEvidenceProps): ReactElement {
       </View>
       {spot.customerGroups.map(({ group, people }) => (
         <View key={group} accessible className="flex-row items-center gap-2">
-          <View
-            className="h-2.5 w-2.5 rounded-full"
-            style={{ backgroundColor: colors[GROUP_COLORS[group]] }}
-          />
+          <GroupDot group={group} />
           <Text className="flex-1">{t(`ideaDetail.groups.${group}`)}</Text>
           <Text variant="strong" className="font-bold">
             {formatEstimate(people)}

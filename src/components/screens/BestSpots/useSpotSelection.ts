@@ -3,9 +3,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AreaMapProps, Circle, MapDot } from '@/components/map/types';
-import { SECTOR_STYLES } from '@/constants/sectorStyles';
+import { getCategoryStyle } from '@/constants/sectorStyles';
 import { getDistanceM } from '@/domain/geo/distance';
-import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
+import { getShopsWithBuffer } from '@/domain/scan/buffer';
 import type { Category, ScanResult } from '@/domain/scan/types';
 import type { SpotCandidate } from '@/domain/spots/findBestSpots';
 import { WALKING_RADIUS_M } from '@/domain/spots/sites';
@@ -21,9 +21,8 @@ export interface SpotSelection {
 }
 
 function getCompetitorDots(scan: ScanResult, category: Category): MapDot[] {
-  const { color } = SECTOR_STYLES[SECTOR_BY_CATEGORY[category]];
-  return scan.competitors
-    .concat(scan.bufferCompetitors)
+  const { color } = getCategoryStyle(category);
+  return getShopsWithBuffer(scan)
     .filter((shop) => shop.category === category)
     .map(({ placeId, lat, lng }) => ({ id: placeId, lat, lng, color }));
 }

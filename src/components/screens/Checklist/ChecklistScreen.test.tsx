@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { IdeaId } from '@/domain/ideas/catalogue';
 import { seedScan, seedSubscription, simulateRestart } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan } from '@/testing/scanBuilders';
 import { getIdeaPath } from '@/utils/navigation';
@@ -72,10 +73,10 @@ test('clearing the ticks can be undone', async () => {
   await openChecklist('kirana');
   await fireEvent.press(getFirstStep());
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Clear all ticks' }));
+  await pressButton('Clear all ticks');
   expect(getFirstStep()).not.toBeChecked();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
   expect(getFirstStep()).toBeChecked();
 });
 

@@ -6,7 +6,7 @@ import { Header } from '@/components/ui/Header';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { findSuppliers } from '@/domain/checklist/suppliers';
-import { splitAddress } from '@/domain/scan/address';
+import { describeIdeaInArea } from '@/utils/describeIdea';
 
 import { StepList } from './StepList';
 import { SupplierList } from './SupplierList';
@@ -20,10 +20,7 @@ function Checklist({ scan, idea }: IdeaScreenProps): ReactElement {
   const suppliers = useMemo(() => findSuppliers(scan, idea.category), [scan, idea]);
   return (
     <Screen>
-      <Header
-        title={t('checklist.title')}
-        subtitle={`${t(`ideaNames.${idea.id}`)} · ${splitAddress(scan.address).area}`}
-      />
+      <Header title={t('checklist.title')} subtitle={describeIdeaInArea(idea, scan)} />
       <View className="px-4 pb-3">
         <SegmentedControl<ChecklistView>
           label={t('checklist.title')}

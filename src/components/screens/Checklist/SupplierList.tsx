@@ -1,11 +1,11 @@
 import Truck from 'lucide-react-native/icons/truck';
-import { Fragment, type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AreaMap } from '@/components/map/AreaMap';
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -66,16 +66,16 @@ export function SupplierList({ scan, suppliers }: SupplierListProps): ReactEleme
         />
       </View>
       <Card className="py-1">
-        {rows.map((row) => (
-          <Fragment key={row.rank}>
-            {row.rank > 1 && <Divider />}
+        <DividedRows>
+          {rows.map((row) => (
             <ListRow
+              key={row.rank}
               leading={<RankTile rank={row.rank} />}
               title={row.label}
               subtitle={formatBearing(scan, row)}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </Card>
       <Notice message={t('checklist.suppliers.note')} />
     </>

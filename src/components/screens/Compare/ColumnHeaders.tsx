@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { getEntryLabel } from '@/domain/saved/entries';
 import type { ScanEntry } from '@/domain/saved/types';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
@@ -33,11 +34,11 @@ export function ColumnHeaders({ entries }: { entries: ScanEntry[] }): ReactEleme
                 variant="strong"
                 className="mt-1.5 font-bold leading-[18px]"
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {label}
               </Text>
-              <Text variant="caption" maxFontSizeMultiplier={1.15}>
+              <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
                 {t('compare.within', { distance: formatDistance(radiusM) })}
               </Text>
             </Pressable>

@@ -33,7 +33,7 @@ function combineScans(results: UseQueryResult<ScanResult | null>[]): LoadedScans
   };
 }
 
-function Unavailable({ message }: { message: string }): ReactElement {
+function UnavailableComparison({ message }: { message: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -53,7 +53,7 @@ function ComparisonLoader({ entries }: { entries: ScanEntry[] }): ReactElement {
   });
   if (failedIndex >= 0) {
     const label = getEntryLabel(entries[failedIndex]);
-    return <Unavailable message={t('compare.unavailable.unreadable', { label })} />;
+    return <UnavailableComparison message={t('compare.unavailable.unreadable', { label })} />;
   }
   if (scans.length === entries.length) return <Comparison entries={entries} scans={scans} />;
   return (
@@ -80,7 +80,7 @@ export function CompareScreen(): ReactElement {
         {isValid ? (
           <ComparisonLoader entries={entries} />
         ) : (
-          <Unavailable message={t('compare.unavailable.selection')} />
+          <UnavailableComparison message={t('compare.unavailable.selection')} />
         )}
       </Screen>
     </PremiumGate>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import {
   type ComparedLocation,
   flagFewestCompetitors,
@@ -47,7 +48,11 @@ function IdeaCell({
   return (
     <>
       <IdeaIconTile ideaId={idea.id} />
-      <Text variant="label" className="mt-1 text-ink" maxFontSizeMultiplier={1.15}>
+      <Text
+        variant="label"
+        className="mt-1 text-ink"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {t('compare.rankedIdea', { rank: idea.rank, name: t(`ideaNames.${idea.id}`) })}
       </Text>
       <Text variant="caption">{t('compare.ideaScore', { score: idea.score })}</Text>

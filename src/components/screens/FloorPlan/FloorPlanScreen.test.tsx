@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import { seedScan, seedSubscription } from '@/testing/appState';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan } from '@/testing/scanBuilders';
 import { getIdeaPath } from '@/utils/navigation';
@@ -33,7 +34,7 @@ test('sizes follow the units setting', async () => {
 test('too small a shop can be redrawn at the size that the trade needs', async () => {
   await enterSize('2', '2');
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Draw it at that size' }));
+  await pressButton('Draw it at that size');
 
   expect(screen.getByLabelText(/^Floor plan, /)).toBeOnTheScreen();
 });

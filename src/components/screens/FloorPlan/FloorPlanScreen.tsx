@@ -37,7 +37,7 @@ function FloorPlan({ ideaId }: { ideaId: IdeaId }): ReactElement {
   const { t } = useTranslation();
   const unitSystem = useSettingsStore((state) => state.unitSystem);
   const [text, setText] = useState(() => toSizeText(getTypicalSize(ideaId), unitSystem));
-  const resize = useCallback(
+  const setSize = useCallback(
     (size: ShopSize) => setText(toSizeText(size, unitSystem)),
     [unitSystem],
   );
@@ -72,7 +72,7 @@ function FloorPlan({ ideaId }: { ideaId: IdeaId }): ReactElement {
           })}
         </View>
         {widthM !== undefined && depthM !== undefined ? (
-          <FloorPlanResult ideaId={ideaId} widthM={widthM} depthM={depthM} onResize={resize} />
+          <FloorPlanResult ideaId={ideaId} widthM={widthM} depthM={depthM} onResize={setSize} />
         ) : (
           <EmptyState
             icon={Ruler}

@@ -1,9 +1,9 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { getArea } from '@/domain/floorPlan/geometry';
@@ -36,10 +36,10 @@ export function ZoneLegend({ zones, unitSystem }: ZoneLegendProps): ReactElement
   const { t } = useTranslation();
   return (
     <Card className="py-1.5">
-      {zones.map((zone, index) => (
-        <Fragment key={zone.kind}>
-          {index > 0 && <Divider />}
+      <DividedRows>
+        {zones.map((zone) => (
           <ListRow
+            key={zone.kind}
             leading={<ZoneKey zone={zone} />}
             title={t(`floorPlan.zones.${zone.kind}`)}
             subtitle={t('floorPlan.size', {
@@ -48,8 +48,8 @@ export function ZoneLegend({ zones, unitSystem }: ZoneLegendProps): ReactElement
             })}
             value={formatArea(getArea(zone), unitSystem)}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
     </Card>
   );
 }

@@ -54,7 +54,8 @@ export const BrandCard = memo(function BrandCard({
 }: BrandCardProps): ReactElement {
   const { t } = useTranslation();
   const formatDistance = useFormatDistance();
-  const { rank, brand, idea, territory, estimate } = rankedBrand;
+  const { rank, brand, idea, territory, estimate, hasDemand } = rankedBrand;
+  const hasScore = estimate !== null && hasDemand;
   const trade = idea ? t(`ideaNames.${idea.id}`) : t('common.tabs.franchise');
   const nearest = territory.outlets.at(0);
 
@@ -72,11 +73,11 @@ export const BrandCard = memo(function BrandCard({
         {idea ? <IdeaIconTile ideaId={idea.id} /> : <IconTile icon={Store} />}
         <View className="flex-1">
           <Text variant="caption">
-            {estimate ? t('franchise.rankAndTrade', { rank, trade }) : trade}
+            {hasScore ? t('franchise.rankAndTrade', { rank, trade }) : trade}
           </Text>
           <Text variant="subheading">{brand.name}</Text>
         </View>
-        {estimate && <ScoreRing score={estimate.score} />}
+        {hasScore && <ScoreRing score={estimate.score} />}
       </View>
       {estimate && <Figures estimate={estimate} />}
       {!brand.individualsAllowed && (

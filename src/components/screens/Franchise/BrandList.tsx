@@ -7,8 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { EstimatesNote } from '@/components/ui/EstimatesNote';
 import { ScreenScrollView, useScreenContentStyle } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { SectionHeading } from '@/components/ui/SectionHeading';
-import { Text } from '@/components/ui/Text';
+import { ListSectionHeading } from '@/components/ui/SectionHeading';
 import type { RankedBrand } from '@/domain/franchise/rankBrands';
 import { searchBrands } from '@/domain/franchise/searchBrands';
 import type { ScanResult } from '@/domain/scan/types';
@@ -20,18 +19,6 @@ import { PendingState } from './PendingState';
 import { RankingNotices } from './RankingNotices';
 
 const CARDS_PER_SCREEN = 4;
-
-function ClosedBrandsHeading(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View className="mb-3 gap-0.5">
-      <SectionHeading title={t('franchise.closed.heading')} />
-      <Text variant="caption" className="px-0.5">
-        {t('franchise.closed.note')}
-      </Text>
-    </View>
-  );
-}
 
 interface SearchableListProps {
   scan: ScanResult;
@@ -66,7 +53,12 @@ function SearchableList({ scan, brands, hasMapData }: SearchableListProps): Reac
         keyExtractor={({ brand }) => brand.id}
         renderItem={({ item }) => (
           <>
-            {item === firstClosedBrand && <ClosedBrandsHeading />}
+            {item === firstClosedBrand && (
+              <ListSectionHeading
+                title={t('franchise.closed.heading')}
+                note={t('franchise.closed.note')}
+              />
+            )}
             <BrandCard scanId={scan.id} rankedBrand={item} hasMapData={hasMapData} />
           </>
         )}

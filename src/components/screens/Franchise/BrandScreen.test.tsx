@@ -4,8 +4,9 @@ import { useSettingsStore } from '@/stores/useSettingsStore';
 import { seedScan, seedSubscription, simulateRestart } from '@/testing/appState';
 import { buildBrand, buildOutlet, buildSweep } from '@/testing/franchiseBuilders';
 import { mockApi } from '@/testing/mockApi';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
-import { buildBusyScan, buildScan } from '@/testing/scanBuilders';
+import { buildBusyScan, buildPopulation, buildScan } from '@/testing/scanBuilders';
 import { getBrandPath } from '@/utils/navigation';
 
 const busyScan = buildBusyScan();
@@ -28,9 +29,9 @@ async function openBrand(
 }
 
 async function enterRadius(text) {
-  await fireEvent.press(screen.getByRole('button', { name: 'Enter the quoted radius' }));
+  await pressButton('Enter the quoted radius');
   await fireEvent.changeText(screen.getByLabelText('Radius quoted'), text);
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 test('a free user who follows a link sees the Paywall', async () => {
@@ -107,8 +108,8 @@ test('a quoted radius can be removed', async () => {
   await openBrand();
   await enterRadius('1000');
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Change the quoted radius' }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Remove my figure' }));
+  await pressButton('Change the quoted radius');
+  await pressButton('Remove my figure');
 
   expect(await findHeading('Unknown radius')).toBeOnTheScreen();
 });
@@ -145,4 +146,14 @@ test('a brand that is closed to individuals shows the flag and no payback', asyn
 
   expect(screen.getByText('Not open to individuals')).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Payback' })).toBeNull();
+});
+
+test('a scan without real demand shows no rank or score for the brand', async () => {
+  await openBrand({}, { scan: buildScan(buildPopulation(0)) });
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Payback' }));
+
+  expect(await screen.findByText('Too few customers here')).toBeOnTheScreen();
+  expect(screen.queryByText(/No\. 1/)).toBeNull();
+  expect(screen.queryByLabelText(/^Score /)).toBeNull();
 });

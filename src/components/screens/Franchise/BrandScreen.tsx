@@ -32,14 +32,15 @@ function Brand({ scan }: { scan: ScanResult }): ReactElement {
 
   const rankedBrand = ranking.brands.find(({ brand }) => brand.id === brandId);
   if (!rankedBrand) return <NotFoundScreen />;
-  const { rank, brand, estimate } = rankedBrand;
+  const { rank, brand, estimate, hasDemand } = rankedBrand;
+  const hasScore = estimate !== null && hasDemand;
   const { area } = splitAddress(scan.address);
   return (
     <Screen>
       <Header
         title={brand.name}
-        subtitle={estimate ? t('ideaDetail.rankIn', { rank, area }) : scan.address}
-        trailing={estimate && <ScoreRing score={estimate.score} size={44} />}
+        subtitle={hasScore ? t('ideaDetail.rankIn', { rank, area }) : scan.address}
+        trailing={hasScore && <ScoreRing score={estimate.score} size={44} />}
       />
       <BrandViews scan={scan} rankedBrand={rankedBrand} sweep={ranking.sweep} />
     </Screen>

@@ -4,8 +4,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { seedScan, seedStoredScan, seedSubscription } from '@/testing/appState';
 import { buildBrand, buildOutlet, buildSweep } from '@/testing/franchiseBuilders';
 import { mockApi } from '@/testing/mockApi';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
-import { buildBusyScan } from '@/testing/scanBuilders';
+import { buildBusyScan, buildPopulation, buildScan } from '@/testing/scanBuilders';
 
 const chai = buildBrand({ name: 'Chai Adda', protectedRadiusM: 500 });
 const dominos = buildBrand({ name: "Domino's", individualsAllowed: false });
@@ -16,9 +17,9 @@ function mockFranchiseApi(sweep = buildSweep({ outlets: [buildOutlet(chai, 1200)
   mockApi({ '/franchise/brands': listBrands, '/franchise/outlets': () => ({ data: sweep }) });
 }
 
-async function openTab() {
+async function openTab(scan = buildBusyScan()) {
   seedSubscription();
-  seedScan(buildBusyScan());
+  seedScan(scan);
   await renderApp('/franchise');
 }
 
@@ -49,6 +50,14 @@ test('a brand shows its rank, payback, investment and territory', async () => {
   expect(await findBrandCard(/Chai Adda/)).toHaveTextContent(
     /No\. 1.*\d+ months.*₹15–25 lakh.*1\.2 km away.*Free/,
   );
+});
+
+test('a scan without real demand shows a notice instead of ranks and scores', async () => {
+  await openTab(buildScan(buildPopulation(0)));
+
+  expect(await findBrandCard(/Chai Adda/)).not.toHaveTextContent(/No\. 1/);
+  expect(screen.queryByLabelText(/^Score /)).toBeNull();
+  expect(screen.getByText('Too few customers here')).toBeOnTheScreen();
 });
 
 test('a brand that is closed to individuals has the flag and no price', async () => {
@@ -93,10 +102,8 @@ test('the latest stored scan is used, and another can be chosen', async () => {
   seedSubscription();
   await renderApp('/franchise');
 
-  await fireEvent.press(
-    await screen.findByRole('button', { name: 'Change place: Domlur, Bengaluru' }),
-  );
-  await fireEvent.press(screen.getByRole('button', { name: /Near home/ }));
+  await pressButton('Change place: Domlur, Bengaluru');
+  await pressButton(/Near home/);
 
   await screen.findByRole('button', { name: 'Change place: Near home' });
   await findBrandCard(/Chai Adda/);
@@ -107,7 +114,7 @@ test('a server error can be retried', async () => {
   listBrands.mockReturnValueOnce({ status: 503 });
   await openTab();
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await findBrandCard(/Chai Adda/)).toBeOnTheScreen();
 });

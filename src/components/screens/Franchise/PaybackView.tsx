@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NoDemandNotice } from '@/components/ideas/NoDemandNotice';
 import { MapSheetScrollView } from '@/components/map/MapSheetContent';
 import { Card } from '@/components/ui/Card';
 import { EstimatesNote } from '@/components/ui/EstimatesNote';
@@ -14,10 +15,11 @@ import { SQUARE_METRES_PER_SQUARE_FOOT } from '@/domain/geo/units';
 import { hasFewBusinesses } from '@/domain/scan/mappingLevel';
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import { formatArea, formatMoneyRange, formatMonth } from '@/utils/format';
+import { formatExactPercent } from '@/utils/numbers';
 
 import { BrandScoreCard } from './BrandScoreCard';
 import { PaybackCard } from './PaybackCard';
-import { formatShare, getPaybackSteps } from './paybackSteps';
+import { getPaybackSteps } from './paybackSteps';
 import type { BrandViewProps } from './types';
 
 function FigureRow({
@@ -81,10 +83,10 @@ function TermsCard({ brand, estimate, area }: CardProps & { brand: FranchiseBran
 
   function describeRoyalty(): string {
     if (brand.royalty === null)
-      return t('franchise.money.unknownRoyalty', { share: formatShare(estimate.royalty) });
+      return t('franchise.money.unknownRoyalty', { share: formatExactPercent(estimate.royalty) });
     return brand.royalty === 0
       ? t('franchise.money.noRoyalty')
-      : t('franchise.money.salesShare', { share: formatShare(brand.royalty) });
+      : t('franchise.money.salesShare', { share: formatExactPercent(brand.royalty) });
   }
 
   return (
@@ -115,7 +117,7 @@ export function PaybackView({
 }: BrandViewProps & { estimate: BrandEstimate }): ReactElement {
   const { t } = useTranslation();
   const unitSystem = useSettingsStore((state) => state.unitSystem);
-  const { brand, territory } = rankedBrand;
+  const { brand, territory, hasDemand } = rankedBrand;
   const area = formatArea(estimate.areaSqFt * SQUARE_METRES_PER_SQUARE_FOOT, unitSystem);
   return (
     <MapSheetScrollView>
@@ -125,7 +127,11 @@ export function PaybackView({
       )}
       <MonthCard estimate={estimate} area={area} />
       <TermsCard brand={brand} estimate={estimate} area={area} />
-      <BrandScoreCard estimate={estimate} verdict={territory.verdict} />
+      {hasDemand ? (
+        <BrandScoreCard estimate={estimate} verdict={territory.verdict} />
+      ) : (
+        <NoDemandNotice />
+      )}
       <EstimatesNote />
     </MapSheetScrollView>
   );

@@ -7,13 +7,18 @@ import { Dialog } from '@/components/ui/Dialog';
 import { DialogActions } from '@/components/ui/DialogActions';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { MIN_QUOTED_RADIUS_M, parseQuotedRadius } from '@/domain/franchise/quotedRadius';
+import {
+  MIN_QUOTED_RADIUS_M,
+  parseQuotedRadius,
+  type RadiusError,
+} from '@/domain/franchise/quotedRadius';
 import type { RankedBrand } from '@/domain/franchise/rankBrands';
 import { SWEEP_RADIUS_M } from '@/domain/franchise/territory';
 import { METRES_PER_UNIT } from '@/domain/geo/units';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { setQuotedRadius } from '@/stores/useQuotedRadiusStore';
 import { useSettingsStore } from '@/stores/useSettingsStore';
+import { formatLength } from '@/utils/format';
 import { formatInteger } from '@/utils/numbers';
 
 const EXAMPLE_RADII = { metres: 1000, feet: 3000 };
@@ -38,16 +43,22 @@ function QuotedRadiusDialog({
   const { radiusM, error } = parseQuotedRadius(text, unitSystem);
   const limits = {
     example: formatInteger(EXAMPLE_RADII[unitSystem]),
-    min: formatDistance(MIN_QUOTED_RADIUS_M),
+    min: formatLength(MIN_QUOTED_RADIUS_M, unitSystem),
     max: formatDistance(SWEEP_RADIUS_M),
   };
+
+  function describeError(code: RadiusError): string {
+    return code === 'tooSmall' || code === 'tooLarge'
+      ? t(`franchise.quote.errors.${code}`, limits)
+      : t(`common.numberErrors.${code}`, limits);
+  }
 
   function saveRadius(value: number | null): void {
     setQuotedRadius(brand.id, value);
     onClose();
   }
 
-  const submit = (): void => (error ? setIsSubmitted(true) : saveRadius(radiusM));
+  const submitForm = (): void => (error ? setIsSubmitted(true) : saveRadius(radiusM));
   return (
     <Dialog isOpen title={t('franchise.quote.title')} onClose={onClose}>
       <Text>{t('franchise.quote.message', { brand: brand.name })}</Text>
@@ -57,13 +68,13 @@ function QuotedRadiusDialog({
         inputMode="decimal"
         suffix={t(`franchise.quote.units.${unitSystem}`)}
         value={text}
-        error={isSubmitted && error ? t(`franchise.quote.errors.${error}`, limits) : undefined}
+        error={isSubmitted && error ? describeError(error) : undefined}
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <DialogActions
         cancel={{ label: t('common.cancel'), onPress: onClose }}
-        confirm={{ label: t('franchise.quote.save'), onPress: submit }}
+        confirm={{ label: t('franchise.quote.save'), onPress: submitForm }}
       />
       {quotedRadiusM !== null && (
         <Button

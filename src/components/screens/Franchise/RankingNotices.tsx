@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NoDemandNotice } from '@/components/ideas/NoDemandNotice';
 import { Notice } from '@/components/ui/Notice';
 import { SampleDataNotice } from '@/components/ui/SampleDataNotice';
 import type { RankedBrand } from '@/domain/franchise/rankBrands';
@@ -16,6 +17,7 @@ interface RankingNoticesProps {
 /** What the reader must know before trusting the ranking. */
 export function RankingNotices({ scan, brands, hasMapData }: RankingNoticesProps): ReactElement {
   const { t } = useTranslation();
+  const hasDemand = brands.every((brand) => brand.hasDemand);
   const isAnyProfitable = brands.some(
     ({ estimate }) => (estimate?.projection.middle.profit ?? 0) > 0,
   );
@@ -26,7 +28,8 @@ export function RankingNotices({ scan, brands, hasMapData }: RankingNoticesProps
       {hasMapData && hasFewBusinesses(scan) && (
         <Notice tone="warning" message={t('franchise.notices.fewBusinesses')} />
       )}
-      {!isAnyProfitable && <Notice message={t('franchise.notices.noProfit')} />}
+      {!hasDemand && <NoDemandNotice />}
+      {hasDemand && !isAnyProfitable && <Notice message={t('franchise.notices.noProfit')} />}
     </>
   );
 }

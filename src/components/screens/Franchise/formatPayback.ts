@@ -1,8 +1,9 @@
+import { MONTHS_PER_YEAR } from '@/constants/time';
 import { MAX_PAYBACK_MONTHS } from '@/domain/franchise/rankBrands';
 import type { FranchiseBrand } from '@/domain/franchise/types';
 import { t } from '@/services/i18n';
 
-export const MAX_PAYBACK_YEARS = MAX_PAYBACK_MONTHS / 12;
+export const MAX_PAYBACK_YEARS = MAX_PAYBACK_MONTHS / MONTHS_PER_YEAR;
 
 export function formatPayback(paybackMonth: number | null): string {
   if (paybackMonth === null) return t('franchise.payback.never');

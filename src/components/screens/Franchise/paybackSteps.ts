@@ -3,14 +3,9 @@ import type { BrandEconomics } from '@/domain/franchise/economics';
 import { OPENING_SALES_SHARES } from '@/domain/money/projection';
 import { t } from '@/services/i18n';
 import { formatRupees } from '@/utils/format';
-import { formatInteger } from '@/utils/numbers';
+import { formatExactPercent, formatInteger } from '@/utils/numbers';
 
 import { formatPayback } from './formatPayback';
-
-/** A margin such as 20.5% must not be rounded, or the steps would not multiply out. */
-export function formatShare(share: number): string {
-  return `${Number((share * 100).toFixed(1))}%`;
-}
 
 /** `area` is the floor area in the user's units. */
 export function getPaybackSteps(economics: BrandEconomics, area: string): WorkingStep[] {
@@ -38,9 +33,9 @@ export function getPaybackSteps(economics: BrandEconomics, area: string): Workin
       label: t('franchise.working.variableCost'),
       value: formatRupees(variableCost),
       explanation: t('franchise.working.variableCostNote', {
-        margin: formatShare(inputs.margin),
-        grossMargin: formatShare(economics.grossMargin),
-        royalty: formatShare(economics.royalty),
+        margin: formatExactPercent(inputs.margin),
+        grossMargin: formatExactPercent(economics.grossMargin),
+        royalty: formatExactPercent(economics.royalty),
       }),
     },
     {
@@ -66,7 +61,7 @@ export function getPaybackSteps(economics: BrandEconomics, area: string): Workin
       label: t('franchise.payback.label'),
       value: formatPayback(paybackMonth),
       explanation: t('franchise.working.paybackNote', {
-        share: formatShare(OPENING_SALES_SHARES[0]),
+        share: formatExactPercent(OPENING_SALES_SHARES[0]),
         month: OPENING_SALES_SHARES.length + 1,
       }),
     },

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { Fragment, type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AreaMap } from '@/components/map/AreaMap';
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
@@ -44,16 +44,15 @@ export function CompetitorsCard({ scan, idea }: IdeaScreenProps): ReactElement {
             />
           </View>
           <View className="px-4 py-1">
-            {places.slice(0, NEAREST_COUNT).map(({ id, name, distanceM }) => (
-              <Fragment key={id}>
-                <ListRow title={name} value={formatDistance(distanceM)} />
-                <Divider />
-              </Fragment>
-            ))}
-            <ListRow
-              title={t('ideaDetail.competitors.seeAll')}
-              onPress={() => router.push(getIdeaPlacesPath(scan.id, idea.id, 'competitors'))}
-            />
+            <DividedRows>
+              {places.slice(0, NEAREST_COUNT).map(({ id, name, distanceM }) => (
+                <ListRow key={id} title={name} value={formatDistance(distanceM)} />
+              ))}
+              <ListRow
+                title={t('ideaDetail.competitors.seeAll')}
+                onPress={() => router.push(getIdeaPlacesPath(scan.id, idea.id, 'competitors'))}
+              />
+            </DividedRows>
           </View>
         </>
       )}

@@ -4,15 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { GroupDot } from '@/components/ideas/GroupDot';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { GROUP_COLORS } from '@/constants/groupColors';
-import { getSourcePlaces } from '@/domain/ideas/evidence';
 import type { GroupEstimate } from '@/domain/ideas/types';
-import { useColors } from '@/hooks/useTheme';
+import { describeSourcePlaces, formatWalkIns } from '@/utils/describeIdea';
 import { getIdeaPlacesPath } from '@/utils/navigation';
 
-import { formatWalkIns } from './formatWorking';
 import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
 
 interface GroupRowProps extends IdeaScreenProps {
@@ -21,30 +19,22 @@ interface GroupRowProps extends IdeaScreenProps {
 
 export function GroupRow({ scan, idea, estimate }: GroupRowProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
-  const places = getSourcePlaces(scan, estimate);
-  const example = places.find(({ name }) => name !== '') ?? places.at(0);
-  const noPlacesText = t(
-    estimate.people > 0 ? 'ideaDetail.walkIns.residentsOnly' : 'ideaDetail.walkIns.noPlaces',
-  );
+  const { example, remainder } = describeSourcePlaces(scan, estimate);
   return (
     <Pressable
       role="button"
       onPress={() => router.push(getIdeaPlacesPath(scan.id, idea.id, estimate.group))}
       className="min-h-11 flex-row items-center gap-2 active:opacity-70"
     >
-      <View
-        className="h-2.5 w-2.5 rounded-full"
-        style={{ backgroundColor: colors[GROUP_COLORS[estimate.group]] }}
-      />
+      <GroupDot group={estimate.group} />
       <Text variant="strong">{t(`ideaDetail.groups.${estimate.group}`)}</Text>
       <View className="flex-1 flex-row gap-1">
         <Text variant="caption" numberOfLines={1} className="shrink">
-          {example ? example.name || t(`poiTypes.${example.type}`) : noPlacesText}
+          {example}
         </Text>
-        {places.length > 1 && (
+        {remainder && (
           <Text variant="caption" className="shrink-0">
-            {t('ideaDetail.walkIns.morePlaces', { count: places.length - 1 })}
+            {remainder}
           </Text>
         )}
       </View>

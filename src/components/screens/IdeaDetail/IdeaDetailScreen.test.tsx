@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { rankIdeas } from '@/domain/ideas/rankIdeas';
 import { seedScan, seedSubscription } from '@/testing/appState';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
 import {
   buildBusyScan,
@@ -35,7 +36,7 @@ test('a group opens its source places with their distances', async () => {
   const college = buildPoi({ type: 'college', name: 'City College', ...getPosition(0, 240) });
   await openIdea(buildScan({ pois: [college] }));
 
-  await fireEvent.press(screen.getByRole('button', { name: /Students/ }));
+  await pressButton(/Students/);
 
   expect(await screen.findByRole('button', { name: /City College.*240 m/ })).toBeOnTheScreen();
 });
@@ -63,7 +64,7 @@ test('an unmapped town never reads as free of competition', async () => {
 test('the closure tile opens its counts', async () => {
   await openIdea(buildScan({ competitors: buildCompetitors(40, { isSurveyed: true }) }));
 
-  await fireEvent.press(screen.getByRole('button', { name: /Close each year/ }));
+  await pressButton(/Close each year/);
 
   expect(screen.getByText(/checked by mappers here: 40\. Marked closed: 0\./)).toBeOnTheScreen();
 });
@@ -71,7 +72,7 @@ test('the closure tile opens its counts', async () => {
 test('a scan without people shows no score and no NaN', async () => {
   await openIdea(buildScan(buildPopulation(0)));
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Show the working' }));
+  await pressButton('Show the working');
 
   expect(screen.queryByText(/Why it scores|NaN|Infinity/)).toBeNull();
   expect(screen.getByText('Too few customers here')).toBeOnTheScreen();

@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NoDemandNotice } from '@/components/ideas/NoDemandNotice';
 import { Button } from '@/components/ui/Button';
 import { EstimatesNote } from '@/components/ui/EstimatesNote';
 import { Header } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
 import { SampleDataNotice } from '@/components/ui/SampleDataNotice';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { BottomBar, Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -65,13 +65,7 @@ function IdeaDetail({ scan, idea }: IdeaScreenProps): ReactElement {
       />
       <ScreenScrollView bottomInset={0}>
         <SampleDataNotice scan={scan} />
-        {!hasDemand && (
-          <Notice
-            tone="warning"
-            title={t('ideas.noDemand.title')}
-            message={t('ideas.noDemand.message')}
-          />
-        )}
+        {!hasDemand && <NoDemandNotice />}
         <WalkInsCard scan={scan} idea={idea} />
         <HoursCard idea={idea} />
         <View className="flex-row gap-3">

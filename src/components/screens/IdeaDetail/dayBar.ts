@@ -1,9 +1,8 @@
+import { MINUTES_PER_DAY } from '@/constants/time';
 import type { OpeningHours } from '@/domain/scan/types';
 
-const MINUTES_PER_DAY = 24 * 60;
-
 /** A part of the day, as shares from midnight (0) to midnight (1). */
-export interface DaySegment {
+interface DaySegment {
   start: number;
   end: number;
 }

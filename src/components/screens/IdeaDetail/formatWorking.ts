@@ -1,4 +1,3 @@
-import { t } from '@/services/i18n';
 import { formatInteger, roundToSignificantDigits } from '@/utils/numbers';
 
 /** Three digits let a reader reproduce a product to within about 1%. */
@@ -14,9 +13,4 @@ export function formatPeople(people: number): string {
 
 export function formatRate(share: number): string {
   return `${roundToSignificantDigits(share * 100, WORKING_DIGITS)}%`;
-}
-
-/** Distinguishes a count that rounds to zero from zero itself. */
-export function formatWalkIns(walkIns: number): string {
-  return walkIns > 0 && walkIns < 0.5 ? t('ideaDetail.walkIns.underOne') : formatInteger(walkIns);
 }

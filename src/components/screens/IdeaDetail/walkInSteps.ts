@@ -3,9 +3,10 @@ import type { GroupEstimate, Idea } from '@/domain/ideas/types';
 import { WALK_IN_SPREAD } from '@/domain/ideas/walkIns';
 import type { ScanResult } from '@/domain/scan/types';
 import { t } from '@/services/i18n';
+import { formatWalkIns } from '@/utils/describeIdea';
 import { formatPercent } from '@/utils/numbers';
 
-import { formatFactor, formatPeople, formatRate, formatWalkIns } from './formatWorking';
+import { formatFactor, formatPeople, formatRate } from './formatWorking';
 import { describeGap, describeNeighbours } from './scoreSteps';
 
 function getFactorSteps(scan: ScanResult, idea: Idea, catchment: string): WorkingStep[] {

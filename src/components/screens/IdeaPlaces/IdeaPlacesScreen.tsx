@@ -23,9 +23,7 @@ function PlaceRow({ place, onPress }: { place: ListedPlace; onPress?: () => void
   const { t } = useTranslation();
   const formatDistance = useFormatDistance();
   const distance =
-    place.distanceM < AT_PIN_DISTANCE_M
-      ? t('ideaDetail.places.atPin')
-      : formatDistance(place.distanceM);
+    place.distanceM < AT_PIN_DISTANCE_M ? t('map.atPin') : formatDistance(place.distanceM);
   return <ListRow title={place.name} subtitle={place.detail} value={distance} onPress={onPress} />;
 }
 

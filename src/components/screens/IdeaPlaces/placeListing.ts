@@ -1,10 +1,9 @@
 import type { MapDot } from '@/components/map/types';
 import { GROUP_COLORS } from '@/constants/groupColors';
-import { SECTOR_STYLES } from '@/constants/sectorStyles';
+import { getCategoryStyle } from '@/constants/sectorStyles';
 import { getIdeaCompetitors, getSourcePlaces } from '@/domain/ideas/evidence';
 import { CATCHMENT_RADIUS_M } from '@/domain/ideas/people';
 import type { GroupEstimate, Idea } from '@/domain/ideas/types';
-import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
 import type { Poi, ScanResult } from '@/domain/scan/types';
 import { t } from '@/services/i18n';
 import { describeCount } from '@/utils/describeReason';
@@ -18,7 +17,7 @@ export interface ListedPlace extends MapDot {
 }
 
 /** The text, rows and map dots of one kind of place around the pin. */
-export interface PlaceListing {
+interface PlaceListing {
   title: string;
   summary: string;
   radiusM: number;
@@ -39,7 +38,7 @@ export function getCompetitorListing(
     id: competitor.placeId,
     name: competitor.name || t('ideaDetail.places.unnamed', { noun: getNoun(1) }),
     detail: competitor.hours ? formatHours(competitor.hours) : undefined,
-    color: SECTOR_STYLES[SECTOR_BY_CATEGORY[category]].color,
+    color: getCategoryStyle(category).color,
   }));
   const count = places.length;
   return {

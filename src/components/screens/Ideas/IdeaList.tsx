@@ -32,7 +32,7 @@ function ListHeader({ scan }: { scan: ScanResult }): ReactElement {
       <PageTitle text={t('ideas.title')} accent={t('ideas.titleAccent')} />
       <BudgetChips />
       <SampleDataNotice scan={scan} />
-      {hasFewBusinesses(scan) && <Notice tone="warning" message={t('ideas.fewBusinesses')} />}
+      {hasFewBusinesses(scan) && <Notice tone="warning" message={t('common.fewBusinesses')} />}
       {sector && (
         <Notice
           message={t('ideas.category.active', { category: t(`sectors.${sector}`) })}

@@ -6,6 +6,7 @@ import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
 import { t } from '@/services/i18n';
 import { useScanStore } from '@/stores/useScanStore';
 import { seedScan, seedSubscription } from '@/testing/appState';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan, buildPopulation, buildScan } from '@/testing/scanBuilders';
 import { getIdeasPath } from '@/utils/navigation';
@@ -52,7 +53,7 @@ test('the category filter unlocks nothing', async () => {
   const lockedSector = sectors.find((sector) => !sectors.slice(0, 3).includes(sector))!;
   await openIdeas();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Filter by category' }));
+  await pressButton('Filter by category');
   await fireEvent.press(screen.getByText(t(`sectors.${lockedSector}`)));
 
   expect(queryCards()).toHaveLength(0);
@@ -63,7 +64,7 @@ test('filters that match nothing can be cleared', async () => {
   useScanStore.setState({ budgetBand: 'over25Lakh', sector: 'services' });
   await openIdeas();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
+  await pressButton('Clear filters');
 
   expect(queryCards()).toHaveLength(3);
 });

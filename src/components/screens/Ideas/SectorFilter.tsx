@@ -3,13 +3,12 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Checkbox } from '@/components/ui/Checkbox';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
+import { RadioRow } from '@/components/ui/RadioRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { SECTOR_STYLES } from '@/constants/sectorStyles';
 import type { Idea } from '@/domain/ideas/types';
 import { type Sector, SECTOR_BY_CATEGORY, SECTORS } from '@/domain/scan/sectors';
@@ -40,20 +39,14 @@ export function SectorFilter({ ideas }: { ideas: Idea[] }): ReactElement {
       <Sheet title={t('ideas.category.title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <View role="radiogroup">
           {OPTIONS.map((sector) => (
-            <Pressable
+            <RadioRow
               key={sector}
-              role="radio"
-              aria-checked={sector === selectedSector}
+              leading={<IconTile {...(sector ? SECTOR_STYLES[sector] : { icon: LayoutGrid })} />}
+              label={sector ? t(`sectors.${sector}`) : t('ideas.category.all')}
+              count={sector ? (ideaCounts[sector] ?? 0) : ideas.length}
+              isSelected={sector === selectedSector}
               onPress={() => selectSector(sector)}
-              className="flex-row items-center gap-3 py-1.5 active:opacity-70"
-            >
-              <IconTile {...(sector ? SECTOR_STYLES[sector] : { icon: LayoutGrid })} />
-              <Text variant="cardTitle" className="flex-1 font-semibold">
-                {sector ? t(`sectors.${sector}`) : t('ideas.category.all')}
-              </Text>
-              <Text variant="label">{sector ? (ideaCounts[sector] ?? 0) : ideas.length}</Text>
-              <Checkbox isRound isChecked={sector === selectedSector} />
-            </Pressable>
+            />
           ))}
         </View>
       </Sheet>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { layoutCashChart } from '@/domain/money/cashChart';
 import { PROJECTION_MONTH_COUNT } from '@/domain/money/projection';
 import type { CashFlowMonth } from '@/domain/money/types';
@@ -23,7 +24,7 @@ const MonthAxis = memo(function MonthAxis(): ReactElement {
         <Text
           key={month}
           variant="caption"
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           className="flex-1 text-center text-[11px] leading-[14px]"
         >
           {month}

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { WorkingDisclosure } from '@/components/ui/Working';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { CashFlowMonth, MoneyPlan } from '@/domain/money/types';
 import { formatRupees } from '@/utils/format';
 import { formatInteger } from '@/utils/numbers';
@@ -17,7 +18,6 @@ const AMOUNT_COLUMNS = ['revenue', 'costs', 'cash'] as const;
 const MONTH_CELL = 'w-12 text-[13px]';
 const AMOUNT_CELL = 'flex-1 text-right text-[13px]';
 const AMOUNT_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
-const MAX_FONT_SCALE = 1.15;
 
 function Row({ row, isBreakEven }: { row: CashFlowMonth; isBreakEven: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ function Row({ row, isBreakEven }: { row: CashFlowMonth; isBreakEven: boolean })
         isBreakEven ? 'bg-successSoft' : 'bg-transparent',
       )}
     >
-      <Text className={MONTH_CELL} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text className={MONTH_CELL} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {row.month}
       </Text>
       {AMOUNT_COLUMNS.map((column) => (
@@ -46,7 +46,7 @@ function Row({ row, isBreakEven }: { row: CashFlowMonth; isBreakEven: boolean })
           key={column}
           className={twJoin(AMOUNT_CELL, column === 'cash' && cashClasses)}
           style={AMOUNT_STYLE}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {formatInteger(row[column])}
         </Text>
@@ -69,7 +69,11 @@ export const CashFlowTable = memo(function CashFlowTable({
         <Text variant="caption">{t('money.table.note', { cash: formatRupees(-setupCost) })}</Text>
         <View role="table">
           <View aria-hidden className="mb-1 flex-row gap-1 border-b border-line pb-2">
-            <Text variant="label" className={MONTH_CELL} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text
+              variant="label"
+              className={MONTH_CELL}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {t('money.table.month')}
             </Text>
             {AMOUNT_COLUMNS.map((column) => (
@@ -77,7 +81,7 @@ export const CashFlowTable = memo(function CashFlowTable({
                 key={column}
                 variant="label"
                 className={AMOUNT_CELL}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {t(`money.table.${column}`)}
               </Text>

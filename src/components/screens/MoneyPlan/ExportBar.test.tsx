@@ -8,6 +8,7 @@ import { ideaNames } from '@/locales/en/ideaNames';
 import { devicePdfExporter } from '@/services/pdf';
 import { seedScan, seedStoredScan, seedSubscription } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan } from '@/testing/scanBuilders';
 import { getIdeaPath } from '@/utils/navigation';
@@ -17,10 +18,6 @@ jest.mock('expo-sharing');
 
 const SCAN = buildBusyScan();
 const [FREE_IDEA] = rankIdeas(SCAN);
-
-async function pressExport() {
-  await fireEvent.press(await screen.findByRole('button', { name: 'Export PDF' }));
-}
 
 async function openPlan() {
   seedScan(SCAN);
@@ -51,7 +48,7 @@ test('the export prints on A4 and opens the share sheet with the printed file', 
   seedSubscription();
   await openPlan();
 
-  await pressExport();
+  await pressButton('Export PDF');
 
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
   expect(printToFileAsync).toHaveBeenCalledWith(
@@ -66,11 +63,11 @@ test('the export prints on A4 and opens the share sheet with the printed file', 
 test('a second export shares the new figures', async () => {
   seedSubscription();
   await openPlan();
-  await pressExport();
+  await pressButton('Export PDF');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
 
   await fireEvent.changeText(screen.getByLabelText('Rent a month'), '12345');
-  await pressExport();
+  await pressButton('Export PDF');
 
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
   expect(readSharedFile()).toContain('₹12,345');
@@ -90,7 +87,7 @@ test('a failed export says so, and Retry shares the file', async () => {
   jest.mocked(printToFileAsync).mockRejectedValueOnce(new Error('No space left on device'));
   seedSubscription();
   await openPlan();
-  await pressExport();
+  await pressButton('Export PDF');
   await screen.findByText(/The PDF could not be made/);
 
   await fireEvent.press(screen.getAllByRole('button', { name: 'Retry' }).at(-1)!);
@@ -102,7 +99,7 @@ test('a failed export says so, and Retry shares the file', async () => {
 test('a free user gets the Paywall and no PDF', async () => {
   await openPlan();
 
-  await pressExport();
+  await pressButton('Export PDF');
 
   expect(await screen.findByRole('heading', { name: /Know more before/ })).toBeOnTheScreen();
   expect(printToFileAsync).not.toHaveBeenCalled();

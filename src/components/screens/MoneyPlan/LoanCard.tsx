@@ -1,7 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Badge, type BadgeTone } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -9,8 +9,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { LoanFit, LoanMatch } from '@/domain/loans/matchLoans';
 import type { LoanScheme } from '@/domain/loans/tables';
-import { showToast } from '@/stores/useToastStore';
 import { describeBand, describeStatus, formatSite } from '@/utils/describeLoan';
+import { openLink } from '@/utils/openLink';
 
 const FIT_TONES: Record<LoanFit, BadgeTone> = {
   possible: 'success',
@@ -22,17 +22,11 @@ function SiteLink({ scheme }: { scheme: LoanScheme }): ReactElement {
   const { t } = useTranslation();
   const site = formatSite(scheme);
 
-  function openSite(): void {
-    Linking.openURL(scheme.officialSite).catch(() =>
-      showToast({ tone: 'error', message: t('loans.siteFailed', { site }) }),
-    );
-  }
-
   return (
     <Pressable
       role="link"
       aria-label={t('loans.officialSite', { site })}
-      onPress={openSite}
+      onPress={() => openLink(scheme.officialSite, t('loans.siteFailed', { site }))}
       className="-mb-3 min-h-11 flex-row items-center justify-between gap-3 border-t border-line active:opacity-70"
     >
       <Text variant="label" className="shrink text-ink">

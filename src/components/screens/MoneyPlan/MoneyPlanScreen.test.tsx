@@ -9,6 +9,7 @@ import { useLoanTablesStore } from '@/stores/useLoanTablesStore';
 import { seedScan, seedStoredScan, seedSubscription, simulateRestart } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
 import { LOAN_TABLES } from '@/testing/planBuilders';
+import { pressButton } from '@/testing/pressButton';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan, buildPopulation, buildScan } from '@/testing/scanBuilders';
 import { getIdeaPath } from '@/utils/navigation';
@@ -115,10 +116,10 @@ describe('the form', () => {
     const defaultRent = screen.getByLabelText(RENT).props.value;
     await typeInto(RENT, '12,345');
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Reset to defaults' }));
+    await pressButton('Reset to defaults');
     expect(screen.getByLabelText(RENT)).toHaveDisplayValue(defaultRent);
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+    await pressButton('Undo');
     expect(screen.getByLabelText(RENT)).toHaveDisplayValue('12,345');
   });
 
@@ -126,7 +127,7 @@ describe('the form', () => {
     await openPlan();
     await typeInto(RENT, '12,345');
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Show the working' }));
+    await pressButton('Show the working');
 
     expect(screen.getByText(/^₹12,345 rent \+/)).toBeOnTheScreen();
   });
@@ -152,7 +153,7 @@ describe('loan schemes', () => {
   test('choosing another state replaces the state schemes', async () => {
     await openPlan();
 
-    await fireEvent.press(await screen.findByRole('button', { name: /Karnataka/ }));
+    await pressButton(/Karnataka/);
     await fireEvent.press(screen.getByRole('radio', { name: 'Tamil Nadu' }));
 
     expect(screen.getByText('Tamil Nadu UYEGP')).toBeOnTheScreen();
@@ -196,7 +197,7 @@ describe('loan schemes', () => {
     await screen.findByText('Loan schemes are not downloaded yet');
 
     serveLoanTables();
-    await fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Mudra Kishor')).toBeOnTheScreen();
   });

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { splitAddress } from '@/domain/scan/address';
 import { usePersistedState } from '@/hooks/usePersistedState';
 import { getMoneyStore } from '@/stores/moneyStore';
+import { describeIdeaInArea } from '@/utils/describeIdea';
 
 import { PlanEditor } from './PlanEditor';
 import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
@@ -17,10 +17,7 @@ function MoneyPlan({ scan, idea }: IdeaScreenProps): ReactElement {
   const stored = usePersistedState(getMoneyStore(scan.id));
   return (
     <Screen>
-      <Header
-        title={t('money.title')}
-        subtitle={`${t(`ideaNames.${idea.id}`)} · ${splitAddress(scan.address).area}`}
-      />
+      <Header title={t('money.title')} subtitle={describeIdeaInArea(idea, scan)} />
       {stored ? (
         <PlanEditor scan={scan} idea={idea} stored={stored} />
       ) : (

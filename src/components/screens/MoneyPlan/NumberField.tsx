@@ -37,7 +37,7 @@ export const NumberField = memo(function NumberField({
   function describeError(code: FieldError): string {
     return code === 'outOfRange' || code === 'tooPrecise'
       ? t(`money.fields.${field}.${code}`, { min, max })
-      : t(`money.errors.${code}`, { example: t(`money.fields.${field}.example`) });
+      : t(`common.numberErrors.${code}`, { example: t(`money.fields.${field}.example`) });
   }
 
   return (

@@ -1,12 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Checkbox } from '@/components/ui/Checkbox';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { RadioRow } from '@/components/ui/RadioRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getStateName, STATE_CODES } from '@/utils/describeLoan';
@@ -46,18 +46,12 @@ export function StatePicker({
       <Sheet title={t('loans.state')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label={t('loans.state')}>
           {STATE_CODES.map((code) => (
-            <Pressable
+            <RadioRow
               key={code}
-              role="radio"
-              aria-checked={code === stateCode}
+              label={getStateName(code)}
+              isSelected={code === stateCode}
               onPress={() => chooseState(code)}
-              className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
-            >
-              <Text variant="cardTitle" className="flex-1 font-medium">
-                {getStateName(code)}
-              </Text>
-              <Checkbox isRound isChecked={code === stateCode} />
-            </Pressable>
+            />
           ))}
         </View>
       </Sheet>

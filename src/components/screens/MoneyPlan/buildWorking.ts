@@ -2,14 +2,9 @@ import type { WorkingStep } from '@/components/ui/Working';
 import { OPENING_SALES_SHARES } from '@/domain/money/projection';
 import type { MoneyPlan } from '@/domain/money/types';
 import { t } from '@/services/i18n';
-import {
-  describePayback,
-  formatDecimal,
-  formatExactPercent,
-  formatExactRupees,
-} from '@/utils/describeMoney';
-import { formatRupees } from '@/utils/format';
-import { formatInteger, formatPercent } from '@/utils/numbers';
+import { describePayback } from '@/utils/describeMoney';
+import { formatExactRupees, formatRupees } from '@/utils/format';
+import { formatDecimal, formatExactPercent, formatInteger, formatPercent } from '@/utils/numbers';
 
 interface WorkingSection {
   title: string;

@@ -7,11 +7,10 @@ import { Badge } from '@/components/ui/Badge';
 import { PressableCard } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Text } from '@/components/ui/Text';
+import { MONTHS_PER_YEAR } from '@/constants/time';
 import type { Plan } from '@/services/billing';
 import { formatRupees } from '@/utils/format';
 import { formatPercent } from '@/utils/numbers';
-
-const MONTHS_PER_YEAR = 12;
 
 /** Returns the share that `plan` saves against paying monthly, rounded down to a whole percent. */
 function getSavingShare(plan: Plan, plans: Plan[]): number {

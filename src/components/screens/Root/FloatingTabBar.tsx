@@ -11,6 +11,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SHADOWS } from '@/constants/shadows';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { TAB_BAR_HEIGHT, useTabBarInset } from '@/hooks/useTabBarInset';
 
 export const TABS = [
@@ -48,7 +49,7 @@ export function FloatingTabBar({ state }: BottomTabBarProps): ReactElement {
               />
               <Text
                 variant="caption"
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 className={`text-[11px] leading-[15px] ${isActive ? 'font-bold text-ink' : ''}`}
               >
                 {t(`common.tabs.${name}`)}

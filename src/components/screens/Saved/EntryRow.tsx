@@ -59,7 +59,7 @@ export const EntryRow = memo(function EntryRow({ entry, onEdit }: EntryRowProps)
   const isSaved = entry.savedLocation !== null;
   const editIcon = isSaved ? Pencil : Bookmark;
 
-  const edit = (): void => {
+  const editEntry = (): void => {
     swipeable.current?.close();
     onEdit(entry);
   };
@@ -69,7 +69,7 @@ export const EntryRow = memo(function EntryRow({ entry, onEdit }: EntryRowProps)
       <SwipeAction
         icon={editIcon}
         label={t(isSaved ? 'saved.edit' : 'saved.save')}
-        onPress={edit}
+        onPress={editEntry}
       />
       <SwipeAction
         isDestructive
@@ -103,7 +103,7 @@ export const EntryRow = memo(function EntryRow({ entry, onEdit }: EntryRowProps)
           label={t(isSaved ? 'saved.editPlace' : 'saved.savePlace', {
             label: getEntryLabel(entry),
           })}
-          onPress={edit}
+          onPress={editEntry}
         />
       </View>
     </Swipeable>

@@ -45,7 +45,7 @@ export function LocationDialog({
       : t('saved.form.errors.required');
   };
 
-  const submit = (): void => {
+  const submitForm = (): void => {
     if (!validation.success) return;
     const message = t(isSaved ? 'saved.form.updated' : 'saved.form.saved');
     mutate(validation.data, {
@@ -98,7 +98,7 @@ export function LocationDialog({
       {error && <Notice tone="danger" message={describeSaveFailure(error)} />}
       <DialogActions
         cancel={{ label: t('common.cancel'), onPress: onClose }}
-        confirm={{ label: t('saved.save'), isBusy: isPending, onPress: submit }}
+        confirm={{ label: t('saved.save'), isBusy: isPending, onPress: submitForm }}
       />
       {onDelete && (
         <Button

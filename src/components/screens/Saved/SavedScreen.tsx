@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { BackInterceptor } from '@/components/ui/BackInterceptor';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, useScreenContentStyle } from '@/components/ui/Screen';
-import { SectionHeading } from '@/components/ui/SectionHeading';
-import { Text } from '@/components/ui/Text';
+import { ListSectionHeading } from '@/components/ui/SectionHeading';
 import { MAX_COMPARED_LOCATIONS } from '@/domain/compare/comparison';
 import { getRecentEntries, getSavedEntries, MAX_RECENT_SCANS } from '@/domain/saved/entries';
 import type { ScanEntry } from '@/domain/saved/types';
@@ -38,19 +38,8 @@ function NoSavedPlaces(): ReactElement {
   );
 }
 
-function RecentHeading(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View className="mb-3 gap-0.5">
-      <SectionHeading title={t('saved.recent.heading')} />
-      <Text variant="caption" className="px-0.5">
-        {t('saved.recent.note', { limit: MAX_RECENT_SCANS })}
-      </Text>
-    </View>
-  );
-}
-
 export function SavedScreen(): ReactElement {
+  const { t } = useTranslation();
   const { entries, unreadableScanIds, hasLoadFailed } = useScanIndexStore();
   const [editedEntry, setEditedEntry] = useState<ScanEntry | null>(null);
   const savedEntries = getSavedEntries(entries);
@@ -64,7 +53,12 @@ export function SavedScreen(): ReactElement {
     if (!selectedIds) {
       return (
         <>
-          {index === savedEntries.length && <RecentHeading />}
+          {index === savedEntries.length && (
+            <ListSectionHeading
+              title={t('saved.recent.heading')}
+              note={t('saved.recent.note', { limit: MAX_RECENT_SCANS })}
+            />
+          )}
           <EntryRow entry={entry} onEdit={setEditedEntry} />
         </>
       );
@@ -82,6 +76,7 @@ export function SavedScreen(): ReactElement {
 
   return (
     <Screen>
+      {selectedIds && <BackInterceptor onBack={selection.cancel} />}
       <SavedHeader savedCount={savedEntries.length} selection={selection} />
       <FlatList
         data={selectedIds ? savedEntries : [...savedEntries, ...getRecentEntries(entries)]}

@@ -12,7 +12,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import type { ScanResult } from '@/domain/scan/types';
 import { useScan } from '@/hooks/useScan';
 import { getEntry } from '@/stores/useScanIndexStore';
-import { setCurrentScan, useScanStore } from '@/stores/useScanStore';
+import { movePinToScan, setCurrentScan } from '@/stores/useScanStore';
 
 function UnavailableScan({
   scanId,
@@ -27,10 +27,7 @@ function UnavailableScan({
   const state = isCorrupt || summary ? 'unreadableScan' : 'missingScan';
 
   const openMap = (): void => {
-    if (summary) {
-      const { lat, lng, radiusM } = summary;
-      useScanStore.setState({ pin: { lat, lng }, radiusM });
-    }
+    if (summary) movePinToScan(summary);
     router.dismissTo('/');
   };
 

@@ -1,7 +1,5 @@
-import { useFocusEffect } from 'expo-router';
 import xor from 'lodash/xor';
-import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 
 import type { ScanEntry } from '@/domain/saved/types';
 
@@ -13,24 +11,13 @@ export interface Selection {
   toggle: (scanId: string) => void;
 }
 
-/** The places picked for Compare. Selection mode ends on Android's back button. */
+/** The places picked for Compare.  */
 export function useSelection(savedEntries: ScanEntry[]): Selection {
   const [scanIds, setScanIds] = useState<string[] | null>(null);
   const isSelecting = scanIds !== null;
 
   // Clear-all empties the list while this tab stays mounted.
   if (isSelecting && savedEntries.length === 0) setScanIds(null);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setScanIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
 
   return {
     scanIds,

@@ -1,13 +1,12 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { showToast } from '@/stores/useToastStore';
+import { openLink } from '@/utils/openLink';
 
 const SOURCES = [
   { name: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
@@ -19,24 +18,20 @@ const SOURCES = [
 
 export function DataSourcesCard(): ReactElement {
   const { t } = useTranslation();
-  const openLink = (url: string): void => {
-    Linking.openURL(url).catch(() =>
-      showToast({ tone: 'error', message: t('settings.sources.openFailed') }),
-    );
-  };
+
   return (
     <Card className="py-1">
-      {SOURCES.map(({ name, url }, index) => (
-        <Fragment key={name}>
-          {index > 0 && <Divider />}
+      <DividedRows>
+        {SOURCES.map(({ name, url }) => (
           <ListRow
+            key={name}
             title={t(`settings.sources.${name}.title`)}
             subtitle={t(`settings.sources.${name}.detail`)}
             trailing={<Icon icon={ExternalLink} size={16} color="muted" />}
-            onPress={() => openLink(url)}
+            onPress={() => openLink(url, t('settings.sources.openFailed'))}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
     </Card>
   );
 }
