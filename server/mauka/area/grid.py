@@ -39,7 +39,7 @@ class Window:
     columns: range
 
     @classmethod
-    def around(cls, origin: Point, radius_m: float) -> "Window":
+    def from_circle(cls, origin: Point, radius_m: float) -> "Window":
         """Return the smallest window that holds the circle's part of the grid."""
         box = origin.get_bounding_box(radius_m)
         first_row = math.floor((GRID_NORTH - box.north) * CELLS_PER_DEGREE)

@@ -66,7 +66,7 @@ def interpolate_level(level: float, values: tuple[float, ...]) -> float:
 
 def get_state_spending(pin: Point) -> FloatArray:
     """Return rural and urban spending, averaged over the nearby states by distance."""
-    window = Window.around(pin, BLEND_RADIUS_M)
+    window = Window.from_circle(pin, BLEND_RADIUS_M)
     cell_weights = np.maximum(BLEND_RADIUS_M - window.get_distances_m(pin), 0)
     state_numbers = load_state_grid()[window.slices]
     spending = load_spending_table()

@@ -36,7 +36,7 @@ def estimate_population(
     session: Session, area: AreaProfile, pin: Point, radius_m: int, buffer_m: int
 ) -> PopulationEstimate:
     """Count the residents within `radius_m`, and list the cells up to `buffer_m` beyond it."""
-    window = Window.around(pin, radius_m + buffer_m)
+    window = Window.from_circle(pin, radius_m + buffer_m)
     cells, source = read_window(session, window, pin)
     population = round(float(np.sum(cells * window.get_circle_overlaps(pin, radius_m))))
     is_listed = window.get_circle_overlaps(pin, radius_m + buffer_m) > 0

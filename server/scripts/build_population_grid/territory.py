@@ -107,11 +107,11 @@ def correct_border_towns(
     office_keys = set(zip(post_offices.admin1, post_offices["name"].map(get_stem), strict=True))
     for town in towns.sort_values("population", kind="stable").itertuples():
         origin = Point(town.lat, town.lng)
-        nearby_states = state_grid[Window.around(origin, MAX_TOWN_DISPLACEMENT_M).slices]
+        nearby_states = state_grid[Window.from_circle(origin, MAX_TOWN_DISPLACEMENT_M).slices]
         has_office = (town.admin1, get_stem(town.name)) in office_keys
         if not (town.is_corrected or (has_office and town.state in nearby_states)):
             continue
-        window = Window.around(origin, TOWN_CLAIM_RADIUS_M)
+        window = Window.from_circle(origin, TOWN_CLAIM_RADIUS_M)
         cells = state_grid[window.slices]
         is_near = window.get_distances_m(origin) <= TOWN_CLAIM_RADIUS_M
         cells[is_near & (cells != OUTSIDE_INDIA)] = town.state

@@ -74,7 +74,7 @@ def build_profile(
 ) -> tuple[Window, FloatArray, FloatArray]:
     """Return a window, its relative densities, and its shares of dry land in the town's state."""
     scale_m = max(scale_m, MIN_SCALE_M)
-    window = Window.around(settlement.centre, PROFILE_CUTOFF * scale_m)
+    window = Window.from_circle(settlement.centre, PROFILE_CUTOFF * scale_m)
     profile = np.exp(-((window.get_distances_m(settlement.centre) / scale_m) ** 2))
     is_in_state = state_grid[window.slices] == settlement.state_number
     return window, profile, np.maximum(land_shares[window.slices], MIN_LAND_SHARE) * is_in_state

@@ -14,6 +14,6 @@ def population_grid(session):
     cells = np.full(TILE_SIZE**2, 10_000, CELL_DTYPE).tobytes()
     tiles = (
         PopulationTile(tile_index=tile_index, dataset_name=name, cells=cells)
-        for tile_index in get_tile_indexes(Window.around(PIN, 4000))
+        for tile_index in get_tile_indexes(Window.from_circle(PIN, 4000))
     )
     insert_rows(session, Dataset(name=name, label="Test grid", fingerprint=""), *tiles)

@@ -56,7 +56,7 @@ def test_empty_database_raises(estimate_residents):
 @given(st.floats(7, 37), st.floats(68, 97), RADII_M)
 def test_overlaps_add_up_to_the_circle(lat, lng, radius_m):
     pin = Point(lat, lng)
-    overlaps = Window.around(pin, radius_m).get_circle_overlaps(pin, radius_m)
+    overlaps = Window.from_circle(pin, radius_m).get_circle_overlaps(pin, radius_m)
     cell_area = CELL_SIZE_DEG**2 * METRES_PER_DEGREE * pin.metres_per_degree_lng
     assert overlaps.sum() * cell_area == pytest.approx(math.pi * radius_m**2)
     assert overlaps.min() >= 0
