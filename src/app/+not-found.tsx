@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/screens/Root/NotFoundScreen';
+export { NotFoundScreen as default } from '@/components/ui/NotFoundScreen';

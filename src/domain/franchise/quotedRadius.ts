@@ -1,6 +1,6 @@
 import { parseLength } from '@/domain/geo/parseLength';
 import type { UnitSystem } from '@/domain/geo/units';
-import type { ParseError } from '@/domain/money/parseNumber';
+import type { ParseError } from '@/domain/text/parseNumber';
 
 import { SWEEP_RADIUS_M } from './territory';
 

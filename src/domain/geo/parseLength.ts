@@ -1,4 +1,4 @@
-import { parseNumber, type ParseResult } from '@/domain/money/parseNumber';
+import { parseNumber, type ParseResult } from '@/domain/text/parseNumber';
 
 import { FEET_PER_MILE, METRES_PER_FOOT, METRES_PER_UNIT, type UnitSystem } from './units';
 

@@ -2,7 +2,12 @@ import mapValues from 'lodash/mapValues';
 import round from 'lodash/round';
 import { z } from 'zod';
 
-import { parseAmount, parseNumber, parsePercentage, type ParseResult } from './parseNumber';
+import {
+  parseAmount,
+  parseNumber,
+  parsePercentage,
+  type ParseResult,
+} from '@/domain/text/parseNumber';
 import type { MoneyInputs } from './types';
 
 export type MoneyField = keyof MoneyInputs;

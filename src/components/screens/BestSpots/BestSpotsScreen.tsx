@@ -13,13 +13,13 @@ import { CATALOGUE } from '@/domain/ideas/catalogue';
 import { findBestSpots } from '@/domain/spots/findBestSpots';
 import { describeIdeaInArea } from '@/utils/describeIdea';
 
-import { CompetitorLegend } from './CompetitorLegend';
-import { ScanSpotButton } from './ScanSpotButton';
-import { SpotDetails } from './SpotDetails';
-import { SpotPicker } from './SpotPicker';
-import { useSpotSelection } from './useSpotSelection';
-import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
-import { PremiumGate } from '../Paywall/PremiumGate';
+import { CompetitorLegend } from '@/components/spots/CompetitorLegend';
+import { ScanSpotButton } from '@/components/spots/ScanSpotButton';
+import { SpotDetails } from '@/components/spots/SpotDetails';
+import { SpotPicker } from '@/components/spots/SpotPicker';
+import { useSpotSelection } from '@/components/spots/useSpotSelection';
+import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
+import { PremiumGate } from '@/components/premium/PremiumGate';
 
 function BestSpots({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { describeIdeaInArea } from '@/utils/describeIdea';
 
 import { StepList } from './StepList';
 import { SupplierList } from './SupplierList';
-import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
+import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 type ChecklistView = 'steps' | 'suppliers';
 

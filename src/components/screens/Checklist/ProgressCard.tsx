@@ -10,7 +10,7 @@ import type { Step } from '@/domain/checklist/steps';
 import type { IdeaId } from '@/domain/ideas/catalogue';
 
 import { describeStep } from './describeStep';
-import { IdeaIconTile } from '../Ideas/IdeaIconTile';
+import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 
 interface ProgressCardProps {
   ideaId: IdeaId;

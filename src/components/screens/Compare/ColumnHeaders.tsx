@@ -8,8 +8,8 @@ import { getEntryLabel } from '@/domain/saved/entries';
 import type { ScanEntry } from '@/domain/saved/types';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 
-import { openStoredScan } from '../Saved/savedActions';
-import { ScanThumbnail } from '../Saved/ScanThumbnail';
+import { openStoredScan } from '@/components/scan/savedActions';
+import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
 
 /** The locations' names, aligned with the cells of `CompareRow`. Each opens its report. */
 export function ColumnHeaders({ entries }: { entries: ScanEntry[] }): ReactElement {

@@ -18,7 +18,7 @@ import { getScanQueryOptions } from '@/hooks/useScan';
 import { useScanIndexStore } from '@/stores/useScanIndexStore';
 
 import { Comparison } from './Comparison';
-import { PremiumGate } from '../Paywall/PremiumGate';
+import { PremiumGate } from '@/components/premium/PremiumGate';
 
 interface LoadedScans {
   scans: ScanResult[];

@@ -17,7 +17,7 @@ import { useFormatDensity } from '@/hooks/useFormatDensity';
 import { formatEstimate, formatInteger } from '@/utils/numbers';
 
 import { CompareGroup, CompareRow } from './CompareRow';
-import { IdeaIconTile } from '../Ideas/IdeaIconTile';
+import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 
 function Figure({ value, detail }: { value: string; detail?: string }): ReactElement {
   return (

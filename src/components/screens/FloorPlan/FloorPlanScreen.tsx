@@ -15,8 +15,8 @@ import type { IdeaId } from '@/domain/ideas/catalogue';
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import { formatLength } from '@/utils/format';
 
-import { IdeaLoader } from '../Ideas/IdeaLoader';
-import { PremiumGate } from '../Paywall/PremiumGate';
+import { IdeaLoader } from '@/components/ideas/IdeaLoader';
+import { PremiumGate } from '@/components/premium/PremiumGate';
 import { FloorPlanResult } from './FloorPlanResult';
 
 const SIDES = ['width', 'depth'] as const;

@@ -18,7 +18,7 @@ import { getBrandPath } from '@/utils/navigation';
 
 import { formatPayback } from './formatPayback';
 import { VERDICT_STYLES } from './verdictStyles';
-import { IdeaIconTile } from '../Ideas/IdeaIconTile';
+import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 
 function Figures({ estimate }: { estimate: BrandEstimate }): ReactElement {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { useRankedBrands } from '@/hooks/useRankedBrands';
 
 import { BrandViews } from './BrandViews';
 import { PendingState } from './PendingState';
-import { PremiumGate } from '../Paywall/PremiumGate';
-import { NotFoundScreen } from '../Root/NotFoundScreen';
+import { PremiumGate } from '@/components/premium/PremiumGate';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { ScanLoader } from '../Saved/ScanLoader';
 
 function Brand({ scan }: { scan: ScanResult }): ReactElement {

@@ -15,9 +15,9 @@ import { SitesView } from './SitesView';
 import { TerritoryView } from './TerritoryView';
 import type { BrandViewProps } from './types';
 import { useSweepMap } from './useSweepMap';
-import { CompetitorLegend } from '../BestSpots/CompetitorLegend';
-import { ScanSpotButton } from '../BestSpots/ScanSpotButton';
-import { useSpotSelection } from '../BestSpots/useSpotSelection';
+import { CompetitorLegend } from '@/components/spots/CompetitorLegend';
+import { ScanSpotButton } from '@/components/spots/ScanSpotButton';
+import { useSpotSelection } from '@/components/spots/useSpotSelection';
 
 const VIEWS = ['territory', 'payback', 'sites'] as const;
 

@@ -16,7 +16,7 @@ import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { BrandList } from './BrandList';
 import { LocationPicker } from './LocationPicker';
 import { type FranchiseScan, useFranchiseScan } from './useFranchiseScan';
-import { LockedState } from '../Paywall/LockedState';
+import { LockedState } from '@/components/premium/LockedState';
 
 function LockedTab(): ReactElement {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { getEntryLabel } from '@/domain/saved/entries';
 import { formatDate } from '@/utils/format';
 
 import type { FranchiseScan } from './useFranchiseScan';
-import { ScanThumbnail } from '../Saved/ScanThumbnail';
+import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
 
 /** Names the place that brands are ranked for, and offers the saved and recent scans. */
 export function LocationPicker({

@@ -11,9 +11,9 @@ import { getDistanceM, type LatLng } from '@/domain/geo/distance';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 
 import type { BrandViewProps } from './types';
-import { SpotDetails } from '../BestSpots/SpotDetails';
-import { SpotPicker } from '../BestSpots/SpotPicker';
-import type { SpotSelection } from '../BestSpots/useSpotSelection';
+import { SpotDetails } from '@/components/spots/SpotDetails';
+import { SpotPicker } from '@/components/spots/SpotPicker';
+import type { SpotSelection } from '@/components/spots/useSpotSelection';
 
 function ClearanceNotice({
   rankedBrand,

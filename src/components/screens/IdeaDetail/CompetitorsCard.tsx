@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { getIdeaPlacesPath } from '@/utils/navigation';
 
-import { getCompetitorListing } from '../IdeaPlaces/placeListing';
-import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
+import { getCompetitorListing } from '@/components/ideas/placeListing';
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 const NEAREST_COUNT = 3;
 

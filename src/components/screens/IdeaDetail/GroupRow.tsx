@@ -11,7 +11,7 @@ import type { GroupEstimate } from '@/domain/ideas/types';
 import { describeSourcePlaces, formatWalkIns } from '@/utils/describeIdea';
 import { getIdeaPlacesPath } from '@/utils/navigation';
 
-import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 interface GroupRowProps extends IdeaScreenProps {
   estimate: GroupEstimate;

@@ -26,7 +26,7 @@ import { PreparationCard } from './PreparationCard';
 import { PriceTile } from './PriceTile';
 import { ScoreCard } from './ScoreCard';
 import { WalkInsCard } from './WalkInsCard';
-import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
+import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 function Actions({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();

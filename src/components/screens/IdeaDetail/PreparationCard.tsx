@@ -17,7 +17,7 @@ import { requirePremium } from '@/stores/premiumGate';
 import { formatMoneyRange } from '@/utils/format';
 import { getIdeaPath } from '@/utils/navigation';
 
-import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 export function PreparationCard({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();

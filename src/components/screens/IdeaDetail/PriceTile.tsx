@@ -8,7 +8,7 @@ import { formatRupees } from '@/utils/format';
 import { formatPercent } from '@/utils/numbers';
 
 import { ExplainedTile } from './ExplainedTile';
-import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 const MAX_PRICE_LEVEL = 4;
 

@@ -15,8 +15,8 @@ import { useColors } from '@/hooks/useTheme';
 
 import { GroupRow } from './GroupRow';
 import { getWalkInSteps } from './walkInSteps';
-import { ConfidenceBadge } from '../Ideas/ConfidenceBadge';
-import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
+import { ConfidenceBadge } from '@/components/ideas/ConfidenceBadge';
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 function GroupBar({ estimates }: { estimates: GroupEstimate[] }): ReactElement {
   const colors = useColors();

@@ -14,8 +14,12 @@ import { Text } from '@/components/ui/Text';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import type { PlaceFilter } from '@/utils/navigation';
 
-import { getCompetitorListing, getGroupListing, type ListedPlace } from './placeListing';
-import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
+import {
+  getCompetitorListing,
+  getGroupListing,
+  type ListedPlace,
+} from '@/components/ideas/placeListing';
+import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 const AT_PIN_DISTANCE_M = 10;
 

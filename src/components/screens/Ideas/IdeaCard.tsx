@@ -11,8 +11,8 @@ import { describeReason } from '@/utils/describeReason';
 import { formatMoneyRange } from '@/utils/format';
 import { getIdeaPath } from '@/utils/navigation';
 
-import { ConfidenceBadge } from './ConfidenceBadge';
-import { IdeaIconTile } from './IdeaIconTile';
+import { ConfidenceBadge } from '@/components/ideas/ConfidenceBadge';
+import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 
 interface IdeaCardProps {
   scanId: string;

@@ -10,7 +10,7 @@ import { getMoneyStore } from '@/stores/moneyStore';
 import { describeIdeaInArea } from '@/utils/describeIdea';
 
 import { PlanEditor } from './PlanEditor';
-import { IdeaLoader, type IdeaScreenProps } from '../Ideas/IdeaLoader';
+import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 function MoneyPlan({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();

@@ -20,7 +20,7 @@ import { LoanSchemes } from './LoanSchemes';
 import { NumbersForm } from './NumbersForm';
 import { PinnedResult } from './PinnedResult';
 import { ResultCards } from './ResultCards';
-import type { IdeaScreenProps } from '../Ideas/IdeaLoader';
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 /** The scroll offset at which the profit figure starts to leave the screen. */
 const PIN_RESULT_OFFSET = 56;

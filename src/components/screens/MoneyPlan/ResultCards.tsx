@@ -13,7 +13,7 @@ import { formatMoneyRange } from '@/utils/format';
 
 import { CustomersNeeded } from './CustomersNeeded';
 import { ProfitRange } from './ProfitRange';
-import { ConfidenceBadge } from '../Ideas/ConfidenceBadge';
+import { ConfidenceBadge } from '@/components/ideas/ConfidenceBadge';
 
 // Longer figures are set smaller, so that the cards keep their height while the user types.
 const MAX_LARGE_PROFIT_LENGTH = 15;

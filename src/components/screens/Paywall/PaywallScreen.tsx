@@ -4,7 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { discardPendingAction, runPendingAction } from '@/stores/premiumGate';
 import { goBack } from '@/utils/navigation';
 
-import { Paywall } from './Paywall';
+import { Paywall } from '@/components/premium/Paywall';
 
 function returnToFeature(): void {
   goBack();

@@ -12,8 +12,8 @@ import { splitAddress } from '@/domain/scan/address';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { formatDate } from '@/utils/format';
 
-import { ScanThumbnail } from './ScanThumbnail';
-import { IdeaIconTile } from '../Ideas/IdeaIconTile';
+import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
+import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 
 function BestIdea({ bestIdea }: Pick<ScanSummary, 'bestIdea'>): ReactElement {
   const { t } = useTranslation();

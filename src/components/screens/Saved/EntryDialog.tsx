@@ -5,7 +5,7 @@ import type { ScanEntry } from '@/domain/saved/types';
 import { saveLocation } from '@/stores/savedLocations';
 
 import { LocationDialog } from './LocationDialog';
-import { deleteWithUndo } from './savedActions';
+import { deleteWithUndo } from '@/components/scan/savedActions';
 
 /** Saves, renames or deletes an entry of the list. */
 export function EntryDialog({

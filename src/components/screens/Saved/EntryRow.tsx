@@ -17,7 +17,7 @@ import type { ScanEntry } from '@/domain/saved/types';
 import { useColors } from '@/hooks/useTheme';
 
 import { EntryContent } from './EntryContent';
-import { deleteWithUndo, openStoredScan } from './savedActions';
+import { deleteWithUndo, openStoredScan } from '@/components/scan/savedActions';
 
 interface SwipeActionProps {
   icon: LucideIcon;

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { isAtSavedLimit, MAX_SAVED_LOCATIONS } from '@/domain/saved/entries';
 import { loadScanIndex, useScanIndexStore } from '@/stores/useScanIndexStore';
 
-import { deleteWithUndo, openStoredScan } from './savedActions';
+import { deleteWithUndo, openStoredScan } from '@/components/scan/savedActions';
 
 function UnreadableEntryCard({ scanId }: { scanId: string }): ReactElement {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ export interface Selection {
   toggle: (scanId: string) => void;
 }
 
-/** The places picked for Compare.  */
+/** The places picked for Compare. */
 export function useSelection(savedEntries: ScanEntry[]): Selection {
   const [scanIds, setScanIds] = useState<string[] | null>(null);
   const isSelecting = scanIds !== null;

@@ -13,7 +13,7 @@ import { hasPassed } from '@/services/billing';
 import { useEntitlementStore } from '@/stores/useEntitlementStore';
 import { formatDate } from '@/utils/format';
 
-import { ActiveSubscriptionCard } from '../Paywall/ActiveSubscriptionCard';
+import { ActiveSubscriptionCard } from '@/components/premium/ActiveSubscriptionCard';
 
 export function SubscriptionCard(): ReactElement {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import type { Idea } from '@/domain/ideas/types';
 import type { ScanResult } from '@/domain/scan/types';
 import { useScanStore } from '@/stores/useScanStore';
 
-import { PremiumGate } from '../Paywall/PremiumGate';
-import { NotFoundScreen } from '../Root/NotFoundScreen';
-import { ScanLoader } from '../Saved/ScanLoader';
+import { PremiumGate } from '@/components/premium/PremiumGate';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
+import { ScanLoader } from '@/components/screens/Saved/ScanLoader';
 
 export interface IdeaScreenProps {
   scan: ScanResult;

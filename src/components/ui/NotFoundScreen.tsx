@@ -3,8 +3,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();

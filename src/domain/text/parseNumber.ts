@@ -1,4 +1,4 @@
-import { normaliseText } from '@/domain/text/normaliseText';
+import { normaliseText } from './normaliseText';
 
 /** `ambiguous` text has two readings, as "1,5" (1.5 or 15) and "15.000" (15 or 15,000) do. */
 export type ParseError = 'empty' | 'notANumber' | 'ambiguous';
