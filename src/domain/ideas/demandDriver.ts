@@ -56,8 +56,9 @@ function findWeakDriver(trade: Trade, catchment: Catchment, demand: DemandWorkin
   const group = minBy(getCustomerGroups(trade), (each) =>
     getCustomerExcess(trade, catchment, each, 1),
   );
-  if (group === undefined || populationLift * MIN_DRIVER_RATIO >= 1) {
-    return { type: 'residents', residentCount: catchment.people.families };
+  const residentCount = catchment.people.families;
+  if (group === undefined || (residentCount > 0 && populationLift * MIN_DRIVER_RATIO >= 1)) {
+    return { type: 'residents', residentCount };
   }
   const isSevere = populationLift < SEVERE_SHORTFALL_LIFT;
   return { type: 'shortfall', group, people: catchment.people[group], isSevere };
