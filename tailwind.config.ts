@@ -3,7 +3,7 @@ import type { Config } from 'tailwindcss';
 import { LIGHT_COLORS } from './src/constants/colors';
 
 export default {
-  content: { relative: true, files: ['./src/**/*.tsx', './dev/**/*.tsx'] },
+  content: { relative: true, files: ['./src/**/*.tsx'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -9,7 +9,6 @@ module.exports = withNativeWind(
   { ...getDefaultConfig(__dirname), watchFolders: [appDirectory] },
   {
     input: path.join(appDirectory, 'src/global.css'),
-    configPath: path.join(appDirectory, 'tailwind.config.ts'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   },

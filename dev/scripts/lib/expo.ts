@@ -13,7 +13,7 @@ const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 /** Runs the Expo CLI on the dev project, whose entry points call the API on `apiPort`. */
 export function startExpo(args: string[], apiPort: number): ChildProcess {
   return startProcess(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    // NativeWind reads the app config of the working directory, which must not be the release's.
+    // NativeWind reads the app and Tailwind configs from the working directory.
     cwd: DEV_DIRECTORY,
     stdio: 'inherit',
     env: { ...process.env, EXPO_PUBLIC_API_PORT: String(apiPort) },
