@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
+import { MS_PER_HOUR } from '@/constants/time';
 import type { LatLng } from '@/domain/geo/distance';
 
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';
@@ -22,7 +23,7 @@ export interface LocationService {
 }
 
 export const POSITION_TIMEOUT_MS = 10_000;
-const MAX_LAST_KNOWN_AGE_MS = 60 * 60 * 1000;
+const MAX_LAST_KNOWN_AGE_MS = MS_PER_HOUR;
 
 /** Resolves to null on failure or timeout; the request may never settle (expo/expo#39851). */
 function getCurrentPosition(): Promise<Location.LocationObject | null> {

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ScanResult } from '@/domain/scan/types';
 import { enqueueStorageTask } from '@/services/storage/storageQueue';
@@ -38,6 +38,12 @@ export async function resetAppState(): Promise<void> {
 export async function simulateRestart(): Promise<void> {
   await waitForTask(enqueueStorageTask(async () => resetLiveState()));
   dismissToast();
+}
+
+/** Unmounts the rendered app, then simulates a restart. */
+export async function restartApp(): Promise<void> {
+  await screen.unmount();
+  await simulateRestart();
 }
 
 /** Makes `scan` the fresh, current scan, without storing it. */

@@ -7,7 +7,7 @@ import {
   formatMoneyRange,
   formatRupees,
 } from './format';
-import { formatEstimate, formatInteger } from './numbers';
+import { formatDecimal, formatEstimate, formatInteger } from './numbers';
 
 test.each([
   [999, '999'],
@@ -74,4 +74,12 @@ test.each([
 
 test('formatDate keeps the day of a date without a time', () => {
   expect(formatDate('2027-01-01')).toBe('1 Jan 2027');
+});
+
+test.each([
+  [1234.5, '1,234.5'],
+  [-0.5, '−0.5'],
+  [20.500000001, '20.5'],
+])('formatDecimal prints %d as %s', (value, expected) => {
+  expect(formatDecimal(value)).toBe(expected);
 });

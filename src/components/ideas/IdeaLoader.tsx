@@ -8,7 +8,7 @@ import { useScanStore } from '@/stores/useScanStore';
 
 import { PremiumGate } from '@/components/premium/PremiumGate';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
-import { ScanLoader } from '@/components/screens/Saved/ScanLoader';
+import { ScanLoader } from '@/components/scan/ScanLoader';
 
 export interface IdeaScreenProps {
   scan: ScanResult;

@@ -1,6 +1,6 @@
+import { toShopDot } from '@/components/map/shopDots';
 import type { MapDot } from '@/components/map/types';
 import { GROUP_COLORS } from '@/constants/groupColors';
-import { getCategoryStyle } from '@/constants/sectorStyles';
 import { getIdeaCompetitors, getSourcePlaces } from '@/domain/ideas/evidence';
 import { CATCHMENT_RADIUS_M } from '@/domain/ideas/people';
 import type { GroupEstimate, Idea } from '@/domain/ideas/types';
@@ -34,11 +34,10 @@ export function getCompetitorListing(
   const { category } = idea;
   const getNoun = (count: number): string => t(`categories.${category}.noun`, { count });
   const places = getIdeaCompetitors(scan, idea).map((competitor) => ({
-    ...competitor,
-    id: competitor.placeId,
+    ...toShopDot(competitor),
+    distanceM: competitor.distanceM,
     name: competitor.name || t('ideaDetail.places.unnamed', { noun: getNoun(1) }),
     detail: competitor.hours ? formatHours(competitor.hours) : undefined,
-    color: getCategoryStyle(category).color,
   }));
   const count = places.length;
   return {

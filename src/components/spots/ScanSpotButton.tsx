@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LatLng } from '@/domain/geo/distance';
 import type { ScanResult } from '@/domain/scan/types';
 
-import { ScanButton } from '@/components/screens/Scan/ScanButton';
+import { ScanButton } from '@/components/scan/ScanButton';
 
 /** Scans `spot` at the radius of `scan`, so that the two reports compare. */
 export function ScanSpotButton({ scan, spot }: { scan: ScanResult; spot: LatLng }): ReactElement {

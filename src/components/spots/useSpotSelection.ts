@@ -2,8 +2,8 @@ import meanBy from 'lodash/meanBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toShopDot } from '@/components/map/shopDots';
 import type { AreaMapProps, Circle, MapDot } from '@/components/map/types';
-import { getCategoryStyle } from '@/constants/sectorStyles';
 import { getDistanceM } from '@/domain/geo/distance';
 import { getShopsWithBuffer } from '@/domain/scan/buffer';
 import type { Category, ScanResult } from '@/domain/scan/types';
@@ -21,10 +21,9 @@ export interface SpotSelection {
 }
 
 function getCompetitorDots(scan: ScanResult, category: Category): MapDot[] {
-  const { color } = getCategoryStyle(category);
   return getShopsWithBuffer(scan)
     .filter((shop) => shop.category === category)
-    .map(({ placeId, lat, lng }) => ({ id: placeId, lat, lng, color }));
+    .map(toShopDot);
 }
 
 /** Frames the spots of a wide scan more closely, so that their markers do not pile up. */

@@ -6,7 +6,6 @@ export const report = {
   seeIdeas: 'See ranked ideas',
   scanAgain: 'Scan again',
   stored: 'Stored scan from {{date}}, read-only.',
-  fewBusinesses: 'Few mapped businesses here — estimates are low confidence.',
   regionNotLoaded: {
     title: 'No shop data for this region yet',
     message: 'Mauka has not loaded its map, so only the population is known.',

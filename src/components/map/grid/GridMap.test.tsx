@@ -1,10 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { AppProviders } from '@/components/screens/Root/AppProviders';
 import { getDistanceM } from '@/domain/geo/distance';
 import { getMapPoint, layOutMap, tapMap } from '@/testing/mapActions';
+import { pressButton } from '@/testing/press';
 import { getPosition, PIN } from '@/testing/scanBuilders';
 
 import { GridMap } from './GridMap';
@@ -80,7 +81,7 @@ test('a marker reports its rank, and shows when it is selected', async () => {
   }));
   await renderMap({ markers, selectedMarkerRank: 1, onMarkerPress });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Spot 2' }));
+  await pressButton('Spot 2');
 
   expect(onMarkerPress).toHaveBeenCalledWith(2);
   expect(screen.getByRole('button', { name: 'Spot 1' })).toBeSelected();
@@ -89,14 +90,14 @@ test('a marker reports its rank, and shows when it is selected', async () => {
 test('the zoom buttons change the scale', async () => {
   await renderMap();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
+  await pressButton('Zoom out');
 
   expect(await screen.findByText('1 km', HIDDEN)).toBeOnTheScreen();
 });
 
 test("new padding keeps the user's zoom, and a new focus resets it", async () => {
   await renderMap();
-  await fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }));
+  await pressButton('Zoom in');
 
   await screen.rerender(buildMap({ padding: { top: 0, bottom: 40 } }));
   expect(screen.getByText('200 m', HIDDEN)).toBeOnTheScreen();

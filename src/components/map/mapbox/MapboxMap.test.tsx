@@ -1,4 +1,3 @@
-import { useNetInfo } from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import 'expo-router/testing-library';
@@ -10,6 +9,8 @@ import { ServicesContext } from '@/hooks/useServices';
 import { queryClient } from '@/http/queryClient';
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import { layOutMap } from '@/testing/mapActions';
+import { setConnected } from '@/testing/network';
+import { pressButton } from '@/testing/press';
 import { buildCompetitors, getPosition, PIN } from '@/testing/scanBuilders';
 
 import { AreaMap } from '../AreaMap';
@@ -60,7 +61,7 @@ beforeEach(() => {
   queryClient.clear();
   // The library addresses its native views by handle, and Jest's renderer has none.
   jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
-  useNetInfo.mockReturnValue({ isConnected: true });
+  setConnected(true);
   jest.spyOn(axios, 'get').mockResolvedValue({ data: buildStyle('US') });
 });
 
@@ -174,7 +175,7 @@ describe('touches', () => {
     const onMarkerPress = jest.fn();
     await renderMap({ markers: [{ rank: 3, label: 'Spot 3', ...PIN }], onMarkerPress });
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Spot 3' }));
+    await pressButton('Spot 3');
 
     expect(onMarkerPress).toHaveBeenCalledWith(3);
   });
@@ -231,9 +232,9 @@ describe('falling back to the grid', () => {
     const { rerender } = await renderMap();
     await sendMapEvent(EventTypes.MapLoadingError);
 
-    useNetInfo.mockReturnValue({ isConnected: false });
+    setConnected(false);
     await rerender();
-    useNetInfo.mockReturnValue({ isConnected: true });
+    setConnected(true);
     await rerender();
 
     expect(screen.getByTestId('tile-map')).toBeOnTheScreen();

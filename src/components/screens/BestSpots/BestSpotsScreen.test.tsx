@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { CATALOGUE } from '@/domain/ideas/catalogue';
 import { findBestSpots } from '@/domain/spots/findBestSpots';
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import { seedScan, seedSubscription } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
-import { pressButton } from '@/testing/pressButton';
+import { pressButton, pressRadio } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import {
   buildBusyScan,
@@ -44,7 +44,7 @@ test('choosing a spot shows its score', async () => {
   await openSpots();
   expect(screen.getByLabelText(`Score ${spots[0].score} out of 100`)).toBeOnTheScreen();
 
-  await fireEvent.press(screen.getByRole('radio', { name: '5' }));
+  await pressRadio('5');
 
   expect(screen.getByLabelText(`Score ${spots[4].score} out of 100`)).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('"Scan this spot" scans the chosen spot and opens its report', async () => 
   mockApi({ '/scan': handleScan });
   await openSpots();
 
-  await fireEvent.press(screen.getByRole('radio', { name: '2' }));
+  await pressRadio('2');
   await pressButton('Scan this spot');
 
   expect(await screen.findByRole('heading', { name: 'Domlur' })).toBeOnTheScreen();

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { IdeaId } from '@/domain/ideas/catalogue';
-import { seedScan, seedSubscription, simulateRestart } from '@/testing/appState';
+import { restartApp, seedScan, seedSubscription } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
-import { pressButton } from '@/testing/pressButton';
+import { pressButton, pressRadio } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan } from '@/testing/scanBuilders';
 import { getIdeaPath } from '@/utils/navigation';
@@ -34,8 +34,7 @@ test('a tick survives a restart', async () => {
   await openChecklist('kirana');
   await fireEvent.press(getFirstStep());
 
-  await screen.unmount();
-  await simulateRestart();
+  await restartApp();
   await openChecklist('kirana');
 
   expect(getFirstStep()).toBeChecked();
@@ -83,7 +82,7 @@ test('clearing the ticks can be undone', async () => {
 test('a supplier is listed with its distance', async () => {
   await openChecklist('kirana');
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Suppliers (1)' }));
+  await pressRadio('Suppliers (1)');
 
   expect(screen.getByText('Ganesh Wholesale')).toBeOnTheScreen();
   expect(screen.getByText('720 m east')).toBeOnTheScreen();
@@ -92,7 +91,7 @@ test('a supplier is listed with its distance', async () => {
 test('a trade with no mapped supplier says that the map may miss some', async () => {
   await openChecklist('pharmacy');
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Suppliers (0)' }));
+  await pressRadio('Suppliers (0)');
 
   expect(screen.getByText(/most wholesalers are not mapped/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { ScanResult } from '@/domain/scan/types';
 import { seedStoredScan, seedSubscription } from '@/testing/appState';
-import { pressButton } from '@/testing/pressButton';
+import { pressButton } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import {
   buildBusyScan,

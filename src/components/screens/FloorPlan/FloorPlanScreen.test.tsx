@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import { seedScan, seedSubscription } from '@/testing/appState';
-import { pressButton } from '@/testing/pressButton';
+import { pressButton } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan } from '@/testing/scanBuilders';
 import { getIdeaPath } from '@/utils/navigation';

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useSettingsStore } from '@/stores/useSettingsStore';
-import { seedScan, seedSubscription, simulateRestart } from '@/testing/appState';
+import { restartApp, seedScan, seedSubscription } from '@/testing/appState';
 import { buildBrand, buildOutlet, buildSweep } from '@/testing/franchiseBuilders';
 import { mockApi } from '@/testing/mockApi';
-import { pressButton } from '@/testing/pressButton';
+import { pressButton, pressRadio } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan, buildPopulation, buildScan } from '@/testing/scanBuilders';
 import { getBrandPath } from '@/utils/navigation';
@@ -78,8 +78,7 @@ test('a quoted radius decides the verdict and outlives a restart', async () => {
   await enterRadius('1,000');
   await findHeading('Overlaps');
 
-  await screen.unmount();
-  await simulateRestart();
+  await restartApp();
   await openBrand();
 
   expect(await findHeading('Overlaps')).toBeOnTheScreen();
@@ -117,7 +116,7 @@ test('a quoted radius can be removed', async () => {
 test("the modelled payback stands beside the brand's claim, with its working", async () => {
   await openBrand();
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Payback' }));
+  await pressRadio('Payback');
   await fireEvent.press(screen.getAllByRole('button', { name: 'Show the working' })[0]);
 
   expect(screen.getByText('18–24 months')).toBeOnTheScreen();
@@ -127,7 +126,7 @@ test("the modelled payback stands beside the brand's claim, with its working", a
 test('ranked sites say that they avoid the protected circles', async () => {
   await openBrand({ protectedRadiusM: 500 });
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Sites' }));
+  await pressRadio('Sites');
 
   expect(screen.getByText(/Every site is outside the 500 m circle/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Scan this spot' })).toBeOnTheScreen();
@@ -136,7 +135,7 @@ test('ranked sites say that they avoid the protected circles', async () => {
 test('a circle that covers the scan leaves no site', async () => {
   await openBrand({ protectedRadiusM: 2000 });
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Sites' }));
+  await pressRadio('Sites');
 
   expect(await findHeading('No clear site in this scan')).toBeOnTheScreen();
 });
@@ -151,7 +150,7 @@ test('a brand that is closed to individuals shows the flag and no payback', asyn
 test('a scan without real demand shows no rank or score for the brand', async () => {
   await openBrand({}, { scan: buildScan(buildPopulation(0)) });
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Payback' }));
+  await pressRadio('Payback');
 
   expect(await screen.findByText('Too few customers here')).toBeOnTheScreen();
   expect(screen.queryByText(/No\. 1/)).toBeNull();

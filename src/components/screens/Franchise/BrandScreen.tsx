@@ -13,7 +13,7 @@ import { BrandViews } from './BrandViews';
 import { PendingState } from './PendingState';
 import { PremiumGate } from '@/components/premium/PremiumGate';
 import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
-import { ScanLoader } from '../Saved/ScanLoader';
+import { ScanLoader } from '@/components/scan/ScanLoader';
 
 function Brand({ scan }: { scan: ScanResult }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
-import { useNetInfo } from '@react-native-community/netinfo';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { seedScan, seedStoredScan, seedSubscription } from '@/testing/appState';
 import { buildBrand, buildOutlet, buildSweep } from '@/testing/franchiseBuilders';
 import { mockApi } from '@/testing/mockApi';
-import { pressButton } from '@/testing/pressButton';
+import { setConnected } from '@/testing/network';
+import { pressButton } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan, buildPopulation, buildScan } from '@/testing/scanBuilders';
 
@@ -24,7 +24,7 @@ async function openTab(scan = buildBusyScan()) {
 }
 
 beforeEach(() => {
-  jest.mocked(useNetInfo).mockReturnValue({ isConnected: true });
+  setConnected(true);
   listBrands.mockReset().mockReturnValue({ data: [dominos, chai] });
   mockFranchiseApi();
 });
@@ -128,7 +128,7 @@ test('a refused request offers no retry', async () => {
 });
 
 test('offline, the tab asks for a connection', async () => {
-  jest.mocked(useNetInfo).mockReturnValue({ isConnected: false });
+  setConnected(false);
   await openTab();
 
   expect(

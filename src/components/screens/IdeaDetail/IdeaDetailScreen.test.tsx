@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { rankIdeas } from '@/domain/ideas/rankIdeas';
 import { seedScan, seedSubscription } from '@/testing/appState';
-import { pressButton } from '@/testing/pressButton';
+import { pressButton } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import {
   buildBusyScan,

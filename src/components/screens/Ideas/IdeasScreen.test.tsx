@@ -6,7 +6,7 @@ import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
 import { t } from '@/services/i18n';
 import { useScanStore } from '@/stores/useScanStore';
 import { seedScan, seedSubscription } from '@/testing/appState';
-import { pressButton } from '@/testing/pressButton';
+import { pressButton, pressRadio } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan, buildPopulation, buildScan } from '@/testing/scanBuilders';
 import { getIdeasPath } from '@/utils/navigation';
@@ -41,7 +41,7 @@ test('a subscriber sees ideas beyond the top three', async () => {
 test('the free top three are taken after the budget filter', async () => {
   await openIdeas();
 
-  await fireEvent.press(screen.getByRole('radio', { name: '₹10–25 lakh' }));
+  await pressRadio('₹10–25 lakh');
 
   for (const idea of rankIdeas(busyScan, { budgetBand: '10To25Lakh' }).slice(0, 3)) {
     expect(screen.getByText(getName(idea))).toBeOnTheScreen();

@@ -13,7 +13,7 @@ import { useHasRealDemand, useRankedIdeas } from '@/hooks/useRankedIdeas';
 
 import { IdeaList } from './IdeaList';
 import { SectorFilter } from './SectorFilter';
-import { ScanLoader } from '../Saved/ScanLoader';
+import { ScanLoader } from '@/components/scan/ScanLoader';
 
 function Ideas({ scan }: { scan: ScanResult }): ReactElement {
   const { t } = useTranslation();

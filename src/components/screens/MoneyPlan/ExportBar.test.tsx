@@ -8,7 +8,7 @@ import { ideaNames } from '@/locales/en/ideaNames';
 import { devicePdfExporter } from '@/services/pdf';
 import { seedScan, seedStoredScan, seedSubscription } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
-import { pressButton } from '@/testing/pressButton';
+import { pressButton } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan } from '@/testing/scanBuilders';
 import { getIdeaPath } from '@/utils/navigation';

@@ -1,4 +1,3 @@
-import { useNetInfo } from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
@@ -6,20 +5,17 @@ import { Linking } from 'react-native';
 import type { IdeaId } from '@/domain/ideas/catalogue';
 import type { ScanResult } from '@/domain/scan/types';
 import { useLoanTablesStore } from '@/stores/useLoanTablesStore';
-import { seedScan, seedStoredScan, seedSubscription, simulateRestart } from '@/testing/appState';
+import { restartApp, seedScan, seedStoredScan, seedSubscription } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
+import { setConnected } from '@/testing/network';
 import { LOAN_TABLES } from '@/testing/planBuilders';
-import { pressButton } from '@/testing/pressButton';
+import { pressButton, pressRadio } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan, buildPopulation, buildScan } from '@/testing/scanBuilders';
 import { getIdeaPath } from '@/utils/navigation';
 
 const SCAN = buildBusyScan();
 const RENT = 'Rent a month';
-
-function setConnected(isConnected: boolean) {
-  jest.mocked(useNetInfo).mockReturnValue({ isConnected } as ReturnType<typeof useNetInfo>);
-}
 
 function serveLoanTables(data: unknown = LOAN_TABLES) {
   mockApi({ '/loan-tables': () => ({ data }) });
@@ -30,11 +26,6 @@ async function openPlan(scan: ScanResult = SCAN, ideaId: IdeaId = 'print_shop') 
   seedScan(scan);
   await renderApp(getIdeaPath(scan.id, ideaId, 'money'));
   await screen.findByLabelText(RENT);
-}
-
-async function restartApp() {
-  await screen.unmount();
-  await simulateRestart();
 }
 
 function typeInto(label: string, text: string) {
@@ -154,7 +145,7 @@ describe('loan schemes', () => {
     await openPlan();
 
     await pressButton(/Karnataka/);
-    await fireEvent.press(screen.getByRole('radio', { name: 'Tamil Nadu' }));
+    await pressRadio('Tamil Nadu');
 
     expect(screen.getByText('Tamil Nadu UYEGP')).toBeOnTheScreen();
     expect(screen.queryByText('Karnataka CMEGP')).toBeNull();

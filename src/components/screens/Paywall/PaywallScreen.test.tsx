@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { requirePremium } from '@/stores/premiumGate';
 import { seedSubscription } from '@/testing/appState';
-import { pressButton } from '@/testing/pressButton';
+import { pressButton, pressRadio } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 
 import {
@@ -48,7 +48,7 @@ test('the chosen plan is the one bought', async () => {
   const billing = createFakeBilling();
   await tapPremiumFeature('active', billing);
 
-  await fireEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
+  await pressRadio(/Monthly/);
   expect(screen.getByText('₹199 a month. Renews until you cancel.')).toBeOnTheScreen();
   await pressButton('Subscribe');
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { ScanResult } from '@/domain/scan/types';
 import { formatPercent } from '@/utils/numbers';
 
@@ -23,7 +24,7 @@ export function AgeChart({ ageBands }: Pick<ScanResult['demographics'], 'ageBand
         >
           <Text
             variant="label"
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             className="text-center font-bold text-ink"
           >
             {formatPercent(share)}
@@ -37,7 +38,7 @@ export function AgeChart({ ageBands }: Pick<ScanResult['demographics'], 'ageBand
           <Text
             variant="caption"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             className="text-center"
           >
             {band.replace('-', '–')}

@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HEAT_OPACITIES } from '@/components/map/layers';
 import { MapSheetScrollView } from '@/components/map/MapSheetContent';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RankTile } from '@/components/ui/RankTile';
@@ -71,10 +71,10 @@ export function HeatmapView({
         </Text>
         {scan.heatCells.length > 0 && <HeatLegend />}
         {zones.length === 0 && <Text className="mt-2">{t('report.heatmap.noZones')}</Text>}
-        {zones.map((zone, index) => (
-          <Fragment key={zone.rank}>
-            {index > 0 && <Divider />}
+        <DividedRows>
+          {zones.map((zone) => (
             <ListRow
+              key={zone.rank}
               leading={<RankTile rank={zone.rank} isSelected={zone.rank === selectedRank} />}
               title={
                 zone.landmark
@@ -84,8 +84,8 @@ export function HeatmapView({
               subtitle={describeZone(zone)}
               onPress={() => onSelect(zone.rank)}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </View>
       {zones.length > 0 && (
         <Notice message={t('report.heatmap.basis', { radius: formatDistance(ZONE_RADIUS_M) })} />

@@ -3,7 +3,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScanButton } from '@/components/screens/Scan/ScanButton';
+import { ScanButton } from '@/components/scan/ScanButton';
 import { Button } from '@/components/ui/Button';
 import type { ScanResult } from '@/domain/scan/types';
 import { useIsScanFromStorage } from '@/stores/useScanStore';

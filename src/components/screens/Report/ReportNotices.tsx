@@ -20,7 +20,7 @@ export function ReportNotices({ scan }: { scan: ScanResult }): ReactElement {
       {isFromStorage && (
         <Notice icon={History} message={t('report.stored', { date: formatDate(scan.scannedAt) })} />
       )}
-      {hasFewBusinesses(scan) && <Notice tone="warning" message={t('report.fewBusinesses')} />}
+      {hasFewBusinesses(scan) && <Notice tone="warning" message={t('common.fewBusinesses')} />}
       {scan.dataSources.mapDataDate === null && (
         <Notice
           icon={MapPinOff}

@@ -1,10 +1,11 @@
-import { useNetInfo } from '@react-native-community/netinfo';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import { seedScan, seedStoredScan } from '@/testing/appState';
 import { mockApi } from '@/testing/mockApi';
+import { setConnected } from '@/testing/network';
+import { pressButton, pressRadio } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import {
   buildCompetitor,
@@ -24,8 +25,6 @@ const competitors = [
   ...buildCompetitors(12, { category: 'pharmacy', rating: 4.2, ...getPosition(0, -480) }),
 ];
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const getShopRows = () => screen.getAllByRole('button', { name: / · \d+ m / });
 
 async function renderReport(overrides = {}) {
@@ -35,7 +34,7 @@ async function renderReport(overrides = {}) {
   await screen.findByRole('button', { name: 'See ranked ideas' });
 }
 
-beforeEach(() => useNetInfo.mockReturnValue({ isConnected: true }));
+beforeEach(() => setConnected(true));
 
 describe('competitors', () => {
   test('sectors show their counts and ratings, without the shops beyond the radius', async () => {
@@ -51,7 +50,7 @@ describe('competitors', () => {
   test('a sector lists its shops, nearest first', async () => {
     await renderReport();
 
-    await press(/Food and drink/);
+    await pressButton(/Food and drink/);
 
     const [first, second, third] = getShopRows();
     expect(first).toHaveTextContent(/^Near Café.*100 m east/);
@@ -61,9 +60,9 @@ describe('competitors', () => {
 
   test('a category narrows the list', async () => {
     await renderReport();
-    await press(/Food and drink/);
+    await pressButton(/Food and drink/);
 
-    await press('Bakeries 1', 'radio');
+    await pressRadio('Bakeries 1');
 
     expect(getShopRows()).toHaveLength(1);
   });
@@ -73,16 +72,16 @@ describe('competitors', () => {
       competitors: buildCompetitors(4000, { category: 'cafe', ...getPosition(200) }),
     });
 
-    await press(/Food and drink/);
+    await pressButton(/Food and drink/);
 
     expect(getShopRows().length).toBeLessThan(50);
   });
 
   test('a shop opens with its hours', async () => {
     await renderReport();
-    await press(/Food and drink/);
+    await pressButton(/Food and drink/);
 
-    await press(/Near Café/);
+    await pressButton(/Near Café/);
 
     expect(
       within(screen.getByTestId('shop-card')).getByText('9 am – 9 pm · No ratings'),
@@ -94,7 +93,7 @@ describe('competitors', () => {
     async () => {
       const addListener = jest.spyOn(BackHandler, 'addEventListener');
       await renderReport();
-      await press(/Food and drink/);
+      await pressButton(/Food and drink/);
 
       await act(async () => addListener.mock.lastCall[1]());
 
@@ -107,7 +106,7 @@ describe('people', () => {
   test('the population is a rounded, modelled estimate with its range and source', async () => {
     await renderReport({ pois: [...buildPois(7, { type: 'office' }), buildPoi()] });
 
-    await press('People', 'radio');
+    await pressRadio('People');
 
     expect(screen.getByText('47,000')).toBeOnTheScreen();
     expect(screen.getByText('Likely 28,000 to 80,000 · 15,000 per km²')).toBeOnTheScreen();
@@ -122,7 +121,7 @@ describe('people', () => {
     await renderReport();
     await act(async () => useSettingsStore.setState({ unitSystem: 'feet' }));
 
-    await press('People', 'radio');
+    await pressRadio('People');
 
     expect(screen.getByText('People living within 3,280 ft')).toBeOnTheScreen();
     expect(screen.getByText(/39,000 per sq mi/)).toBeOnTheScreen();
@@ -135,9 +134,9 @@ describe('heatmap', () => {
       heatCells: [{ ...getPosition(0, -480), weight: 1 }],
       pois: [buildPoi({ type: 'metro_station', name: 'Halasuru', ...getPosition(0, -500) })],
     });
-    await press('Heatmap', 'radio');
+    await pressRadio('Heatmap');
 
-    await press(/Near Halasuru metro/);
+    await pressButton(/Near Halasuru metro/);
 
     expect(screen.getByText('12 shops, 1 other place · 480 m south')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Zone 1 on the map' })).toBeSelected();
@@ -146,7 +145,7 @@ describe('heatmap', () => {
   test('without activity it says that too little is mapped', async () => {
     await renderReport();
 
-    await press('Heatmap', 'radio');
+    await pressRadio('Heatmap');
 
     expect(screen.getByText(/Too few places are mapped here/)).toBeOnTheScreen();
   });
@@ -165,7 +164,7 @@ describe('states', () => {
   test('a region that is not loaded shows unknown counts, not zeros', async () => {
     await renderReport({ competitors: [], dataSources: { ...dataSources, mapDataDate: null } });
 
-    await press('People', 'radio');
+    await pressRadio('People');
 
     expect(screen.getByText('No shop data for this region yet')).toBeOnTheScreen();
     expect(screen.getByText('Offices').parent).toHaveTextContent('–Offices');
@@ -174,7 +173,7 @@ describe('states', () => {
   test.each(['Competitors', 'People', 'Heatmap'])('sample data is labelled in %s', async (view) => {
     await renderReport({ dataSources: { ...dataSources, isSample: true } });
 
-    await press(view, 'radio');
+    await pressRadio(view);
 
     expect(screen.getByText('Sample data')).toBeOnTheScreen();
   });
@@ -186,7 +185,7 @@ describe('states', () => {
     await renderApp(getReportPath(storedScan.id));
     await screen.findByText(/Stored scan from 10 Jan 2027/);
 
-    await press('Scan again');
+    await pressButton('Scan again');
 
     expect(await screen.findByRole('heading', { name: '20 shops' })).toBeOnTheScreen();
     expect(screen.queryByText(/Stored scan from/)).toBeNull();
@@ -195,7 +194,7 @@ describe('states', () => {
   test('offline, a stored scan opens and cannot be scanned again', async () => {
     const storedScan = buildScan({ competitors });
     await seedStoredScan(storedScan);
-    useNetInfo.mockReturnValue({ isConnected: false });
+    setConnected(false);
 
     await renderApp(getReportPath(storedScan.id));
 

@@ -3,8 +3,8 @@ import { memo, type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type MapSheetHandle, MapSheetLayout } from '@/components/map/MapSheetLayout';
-import { SaveScanButton } from '@/components/screens/Saved/SaveScanButton';
-import { ScanLoader } from '@/components/screens/Saved/ScanLoader';
+import { SaveScanButton } from '@/components/scan/SaveScanButton';
+import { ScanLoader } from '@/components/scan/ScanLoader';
 import { BackInterceptor } from '@/components/ui/BackInterceptor';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';

@@ -1,10 +1,10 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MapSheetScrollView } from '@/components/map/MapSheetContent';
 import { Badge, type BadgeTone } from '@/components/ui/Badge';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { SectorSummary } from '@/domain/scan/competitorSummary';
@@ -56,16 +56,16 @@ export function SectorsView({ scan, summaries, onSelect }: SectorsViewProps): Re
             radius: formatDistance(scan.radiusM),
           })}
         </Text>
-        {summaries.map((summary, index) => (
-          <Fragment key={summary.sector}>
-            {index > 0 && <Divider />}
+        <DividedRows>
+          {summaries.map((summary) => (
             <SectorRow
+              key={summary.sector}
               summary={summary}
               maxShopCount={maxShopCount}
               onPress={() => onSelect(summary)}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </View>
       <Notice
         title={t('report.competitors.mappingTitle')}

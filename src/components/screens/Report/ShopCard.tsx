@@ -8,9 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { SECTOR_STYLES } from '@/constants/sectorStyles';
+import { getCategoryStyle } from '@/constants/sectorStyles';
 import type { LatLng } from '@/domain/geo/distance';
-import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
 import type { Competitor } from '@/domain/scan/types';
 import { useFormatBearing } from '@/hooks/useFormatBearing';
 import { formatHours } from '@/utils/format';
@@ -37,7 +36,7 @@ export function ShopCard({ shop, pin, onClose }: ShopCardProps): ReactElement {
       aria-live="polite"
       className="flex-row items-center gap-3 border-ink py-3 pl-3 pr-2"
     >
-      <IconTile {...SECTOR_STYLES[SECTOR_BY_CATEGORY[shop.category]]} />
+      <IconTile {...getCategoryStyle(shop.category)} />
       <View className="flex-1">
         <Text variant="cardTitle" role="heading" numberOfLines={2}>
           {getShopName(shop)}

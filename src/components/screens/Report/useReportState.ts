@@ -2,11 +2,10 @@ import { type RefObject, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MapSheetHandle } from '@/components/map/MapSheetLayout';
-import type { AreaMapProps, Circle, MapDot } from '@/components/map/types';
-import { SECTOR_STYLES } from '@/constants/sectorStyles';
+import { toShopDot } from '@/components/map/shopDots';
+import type { AreaMapProps, Circle } from '@/components/map/types';
 import { CATCHMENT_RADIUS_M } from '@/domain/ideas/people';
 import { type BusyZone, findBusiestZones } from '@/domain/scan/busiestZones';
-import { SECTOR_BY_CATEGORY } from '@/domain/scan/sectors';
 import type { Competitor, ScanResult } from '@/domain/scan/types';
 
 import type { ShopFilter } from './ShopsView';
@@ -37,10 +36,6 @@ interface ReportState extends Selection {
   selectZone: (rank: number) => void;
 }
 
-function toDot({ placeId, lat, lng, category }: Competitor): MapDot {
-  return { id: placeId, lat, lng, color: SECTOR_STYLES[SECTOR_BY_CATEGORY[category]].color };
-}
-
 /** Holds what the reader has selected in the report, and derives the map's layers from it. */
 export function useReportState(
   scan: ScanResult,
@@ -51,7 +46,7 @@ export function useReportState(
   const { view, filter, shop, zoneRank, closeUp } = selection;
   const isHeatmap = view === 'heatmap';
   const shops = (filter?.category ?? filter?.sector ?? scan).competitors;
-  const dots = useMemo(() => shops.map(toDot), [shops]);
+  const dots = useMemo(() => shops.map(toShopDot), [shops]);
   const heat = useMemo(() => ({ cells: scan.heatCells, cellSizeM: scan.heatCellSizeM }), [scan]);
   const zones = useMemo(() => (isHeatmap ? findBusiestZones(scan) : []), [scan, isHeatmap]);
   const walkingRing = useMemo(

@@ -4,7 +4,7 @@ import { getEntryLabel } from '@/domain/saved/entries';
 import type { ScanEntry } from '@/domain/saved/types';
 import { saveLocation } from '@/stores/savedLocations';
 
-import { LocationDialog } from './LocationDialog';
+import { LocationDialog } from '@/components/scan/LocationDialog';
 import { deleteWithUndo } from '@/components/scan/savedActions';
 
 /** Saves, renames or deletes an entry of the list. */

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { rankIdeas } from '@/domain/ideas/rankIdeas';
 import { MAX_SAVED_LOCATIONS } from '@/domain/saved/entries';
 import { t } from '@/services/i18n';
-import { seedScan, seedStoredScan, simulateRestart } from '@/testing/appState';
-import { pressButton } from '@/testing/pressButton';
+import { restartApp, seedScan, seedStoredScan, simulateRestart } from '@/testing/appState';
+import { pressButton } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan, buildScan } from '@/testing/scanBuilders';
 import { getReportPath } from '@/utils/navigation';
@@ -43,8 +44,7 @@ test('a place saved from its report is listed with its note after a restart', as
   await pressButton('Save');
   await screen.findByRole('button', { name: 'Edit saved location' });
 
-  await screen.unmount();
-  await simulateRestart();
+  await restartApp();
   await renderApp('/saved');
 
   expect(await screen.findByRole('button', { name: 'Edit शर्मा <b>Store</b>' })).toBeOnTheScreen();
@@ -194,4 +194,15 @@ test('a link to a scan that is not stored says so', async () => {
   await renderApp(getReportPath('unknown'));
 
   expect(await screen.findByText('This scan is not on your phone')).toBeOnTheScreen();
+});
+
+(Platform.OS === 'android' ? test : test.skip)('the back button ends selection mode', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await seedStoredScan(buildScan(), 'Back lane');
+  await openSavedTab();
+  await pressButton('Select to compare');
+
+  await act(async () => addListener.mock.lastCall[1]());
+
+  expect(screen.getByText('2 of 50 saved')).toBeOnTheScreen();
 });

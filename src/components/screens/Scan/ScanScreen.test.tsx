@@ -1,4 +1,3 @@
-import { useNetInfo } from '@react-native-community/netinfo';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { AppState } from 'react-native';
@@ -7,6 +6,8 @@ import { useScanStore } from '@/stores/useScanStore';
 import { createFakeLocation } from '@/testing/fakeLocation';
 import { layOutMap, tapMap } from '@/testing/mapActions';
 import { mockApi } from '@/testing/mockApi';
+import { setConnected } from '@/testing/network';
+import { pressButton, pressRadio } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import { buildBusyScan } from '@/testing/scanBuilders';
 
@@ -15,8 +16,6 @@ const FOUND = { status: 'found', position: JHANSI, accuracyM: 15, isLastKnown: f
 const scan = buildBusyScan();
 const handleScan = jest.fn();
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getLastRequest = () => JSON.parse(handleScan.mock.lastCall[0].data);
 const findReport = () => screen.findByRole('button', { name: 'See ranked ideas' });
@@ -26,7 +25,7 @@ const renderWithPosition = (result) =>
   renderWithLocation({ getPermission: async () => 'granted', getPosition: async () => result });
 
 beforeEach(() => {
-  useNetInfo.mockReturnValue({ isConnected: true });
+  setConnected(true);
   handleScan.mockReset().mockReturnValue({ data: scan });
   mockApi({
     '/scan': handleScan,
@@ -42,8 +41,8 @@ describe('location', () => {
     expect(await screen.findByText('Indiranagar, Bengaluru')).toBeOnTheScreen();
     expect(requestPermission).not.toHaveBeenCalled();
 
-    await press('Allow');
-    await press('Scan this spot');
+    await pressButton('Allow');
+    await pressButton('Scan this spot');
 
     await findReport();
     expect(getLastRequest()).toEqual({ ...JHANSI, radiusM: 1000 });
@@ -53,8 +52,8 @@ describe('location', () => {
     const openSettings = jest.fn();
     await renderWithLocation({ openSettings });
 
-    await press('Use my location');
-    await press('Settings');
+    await pressButton('Use my location');
+    await pressButton('Settings');
 
     expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
     expect(openSettings).toHaveBeenCalledWith('permission');
@@ -108,7 +107,7 @@ describe('location', () => {
     const placedPin = useScanStore.getState().pin;
 
     await act(async () => position.resolve(FOUND));
-    await press('Scan this spot');
+    await pressButton('Scan this spot');
 
     await findReport();
     expect(getLastRequest()).toEqual({ ...placedPin, radiusM: 1000 });
@@ -119,8 +118,8 @@ describe('scanning', () => {
   test('uses the chosen radius', async () => {
     await renderApp('/');
 
-    await press('3 km', 'radio');
-    await press('Scan this spot');
+    await pressRadio('3 km');
+    await pressButton('Scan this spot');
 
     await findReport();
     expect(getLastRequest().radiusM).toBe(3000);
@@ -134,10 +133,10 @@ describe('scanning', () => {
     const response = Promise.withResolvers();
     handleScan.mockReturnValue(response.promise);
     await renderApp('/');
-    await press('Scan this spot');
+    await pressButton('Scan this spot');
     await screen.findByRole('button', { name: 'Scanning…' });
 
-    await press(name, role);
+    await fireEvent.press(await screen.findByRole(role, { name }));
     response.resolve({ data: scan });
     await advanceTime(1000);
 
@@ -154,10 +153,10 @@ describe('scanning', () => {
   ])('"%s" offers Retry', async (title, fail) => {
     handleScan.mockImplementationOnce(fail);
     await renderApp('/');
-    await press('Scan this spot');
+    await pressButton('Scan this spot');
     await screen.findByText(title);
 
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(await findReport()).toBeOnTheScreen();
   });
@@ -170,7 +169,7 @@ describe('scanning', () => {
     handleScan.mockReturnValue({ status, data: { code } });
     await renderApp('/');
 
-    await press('Scan this spot');
+    await pressButton('Scan this spot');
     await advanceTime(30_000);
 
     expect(screen.getByText(title)).toBeOnTheScreen();
@@ -179,7 +178,7 @@ describe('scanning', () => {
   });
 
   test('is disabled offline', async () => {
-    useNetInfo.mockReturnValue({ isConnected: false });
+    setConnected(false);
 
     await renderApp('/');
 

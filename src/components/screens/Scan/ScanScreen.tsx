@@ -20,14 +20,14 @@ import { useScanStore } from '@/stores/useScanStore';
 import { LocateButton } from './LocateButton';
 import { hasLocationNotice, LocationNotice } from './LocationNotice';
 import { PinAddress } from './PinAddress';
-import { ScanButton } from './ScanButton';
+import { ScanButton } from '@/components/scan/ScanButton';
 import { SEARCH_LINK_HEIGHT, SearchLink } from './SearchLink';
 
 const SEARCH_MARGIN = 12;
 /** The map runs under the panel's rounded corners. */
 const PANEL_RADIUS = 20;
 /** In a shorter window, a location notice replaces the title so that the map keeps its room. */
-const MIN_ROOMY_WINDOW_HEIGHT = 740;
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function ScanScreen(): ReactElement {
   const pin = useScanStore((state) => state.pin) ?? STARTING_PIN;
   const radiusM = useScanStore((state) => state.radiusM);
   const { status, isLocating, locate } = useDeviceLocation();
-  const isWindowShort = useWindowDimensions().height < MIN_ROOMY_WINDOW_HEIGHT;
+  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const [viewCentre, setViewCentre] = useState<LatLng | null>(null);
   const { data: areaNames } = useLocalities(viewCentre ?? pin);
   const request = useMemo(() => ({ ...pin, radiusM }), [pin, radiusM]);

@@ -3,11 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -48,10 +48,10 @@ export function LocalityResults({ query, onSelect }: LocalityResultsProps): Reac
   }
   return (
     <View>
-      {data.map((locality, index) => (
-        <Fragment key={locality.id}>
-          {index > 0 && <Divider />}
+      <DividedRows>
+        {data.map((locality) => (
           <ListRow
+            key={locality.id}
             leading={
               <IconTile
                 icon={locality.kind === 'city' || locality.kind === 'town' ? Building2 : MapPin}
@@ -61,8 +61,8 @@ export function LocalityResults({ query, onSelect }: LocalityResultsProps): Reac
             subtitle={`${t(`scan.search.kinds.${locality.kind}`)} · ${locality.parentName}`}
             onPress={() => onSelect(locality)}
           />
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { useNetInfo } from '@react-native-community/netinfo';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useScanStore } from '@/stores/useScanStore';
 import { mockApi } from '@/testing/mockApi';
+import { setConnected } from '@/testing/network';
+import { pressButton } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 
 const JHANSI = { lat: 25.456, lng: 78.536 };
@@ -16,13 +17,13 @@ const locality = {
 };
 const handleSearch = jest.fn();
 
-async function search(text) {
+async function enterQuery(text) {
   await renderApp('/search');
   await fireEvent.changeText(await screen.findByRole('searchbox'), text);
 }
 
 beforeEach(() => {
-  useNetInfo.mockReturnValue({ isConnected: true });
+  setConnected(true);
   handleSearch.mockReset().mockReturnValue({ data: [locality] });
   mockApi({
     '/localities': ({ params }) =>
@@ -31,9 +32,9 @@ beforeEach(() => {
 });
 
 test('choosing a town puts the pin on it and returns to the map', async () => {
-  await search(' jhansi ');
+  await enterQuery(' jhansi ');
 
-  await fireEvent.press(await screen.findByRole('button', { name: /Jhansi/ }));
+  await pressButton(/Jhansi/);
 
   expect(handleSearch).toHaveBeenCalledWith('jhansi');
   expect(useScanStore.getState().pin).toEqual(JHANSI);
@@ -41,10 +42,10 @@ test('choosing a town puts the pin on it and returns to the map', async () => {
 });
 
 test('pasted coordinates work offline', async () => {
-  useNetInfo.mockReturnValue({ isConnected: false });
-  await search('25.456° N, 78.536° E');
+  setConnected(false);
+  await enterQuery('25.456° N, 78.536° E');
 
-  await fireEvent.press(screen.getByRole('button', { name: /25.4560, 78.5360/ }));
+  await pressButton(/25.4560, 78.5360/);
 
   expect(useScanStore.getState().pin).toEqual(JHANSI);
 });
@@ -53,7 +54,7 @@ test.each([
   ['25.456, 278.5', 'Check the coordinates'],
   ['https://maps.app.goo.gl/abc123', 'This link has no coordinates'],
 ])('%s is explained and not sent to the server', async (text, title) => {
-  await search(text);
+  await enterQuery(text);
 
   expect(screen.getByText(title)).toBeOnTheScreen();
   expect(handleSearch).not.toHaveBeenCalled();
@@ -62,24 +63,24 @@ test.each([
 test('a name without a match says so', async () => {
   handleSearch.mockReturnValue({ data: [] });
 
-  await search('Qzx');
+  await enterQuery('Qzx');
 
   expect(await screen.findByText('No place by that name')).toBeOnTheScreen();
 });
 
 test('a failed search can be retried', async () => {
   handleSearch.mockReturnValueOnce({ status: 503 });
-  await search('Jhansi');
+  await enterQuery('Jhansi');
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: /Jhansi/ })).toBeOnTheScreen();
 });
 
 test('a search by name needs a connection', async () => {
-  useNetInfo.mockReturnValue({ isConnected: false });
+  setConnected(false);
 
-  await search('Jhansi');
+  await enterQuery('Jhansi');
 
   expect(screen.getByText('Searching needs a connection')).toBeOnTheScreen();
 });

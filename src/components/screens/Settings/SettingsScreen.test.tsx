@@ -2,16 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { MS_PER_HOUR } from '@/constants/time';
 import { NO_ENTITLEMENT, storeBilling } from '@/services/billing';
-import { seedStoredScan, seedSubscription, simulateRestart } from '@/testing/appState';
-import { pressButton } from '@/testing/pressButton';
+import { restartApp, seedStoredScan, seedSubscription, simulateRestart } from '@/testing/appState';
+import { pressButton, pressRadio } from '@/testing/press';
 import { renderApp } from '@/testing/renderApp';
 import { buildScan } from '@/testing/scanBuilders';
 
-const HOUR_MS = 60 * 60 * 1000;
-
-async function openAsSubscriber(hoursLeft: number) {
-  seedSubscription(new Date(Date.now() + hoursLeft * HOUR_MS).toISOString());
+async function openAsSubscriber(remainingHours: number) {
+  seedSubscription(new Date(Date.now() + remainingHours * MS_PER_HOUR).toISOString());
   await simulateRestart();
   await renderApp('/settings');
 }
@@ -20,9 +19,8 @@ test('feet apply to other screens, also after a restart', async () => {
   await seedStoredScan(buildScan({ radiusM: 500 }), 'Corner shop');
   await renderApp('/settings');
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Feet' }));
-  await screen.unmount();
-  await simulateRestart();
+  await pressRadio('Feet');
+  await restartApp();
   await renderApp('/saved');
 
   expect(await screen.findByText(/1,640 ft/)).toBeOnTheScreen();
@@ -50,7 +48,7 @@ test('clear-all removes every key and the live state', async () => {
   seedSubscription();
   await seedStoredScan(buildScan(), 'Corner shop');
   await renderApp('/settings');
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await pressRadio('Dark');
 
   await pressButton('Clear all data');
   await pressButton('Delete all');
@@ -75,10 +73,10 @@ test('a subscription that expired while the app was closed has lapsed', async ()
 
 test('a subscription ends at its expiry while the app is open', async () => {
   await openAsSubscriber(2.5);
-  await act(() => jest.advanceTimersByTimeAsync(2.4 * HOUR_MS));
+  await act(() => jest.advanceTimersByTimeAsync(2.4 * MS_PER_HOUR));
   expect(screen.getByText(/Premium until/)).toBeOnTheScreen();
 
-  await act(() => jest.advanceTimersByTimeAsync(0.1 * HOUR_MS));
+  await act(() => jest.advanceTimersByTimeAsync(0.1 * MS_PER_HOUR));
 
   expect(screen.getByText(/Premium ended on/)).toBeOnTheScreen();
 });
@@ -88,7 +86,7 @@ test('a subscription that expired in the background ends on return', async () =>
   await openAsSubscriber(48);
   await screen.findByText(/Premium until/);
 
-  jest.setSystemTime(Date.now() + 49 * HOUR_MS);
+  jest.setSystemTime(Date.now() + 49 * MS_PER_HOUR);
   await act(() => addListener.mock.calls.forEach(([, listener]) => listener('active')));
 
   expect(screen.getByText(/Premium ended on/)).toBeOnTheScreen();

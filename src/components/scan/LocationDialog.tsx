@@ -13,7 +13,7 @@ import { locationDetailsSchema, MAX_LENGTHS } from '@/domain/saved/locationDetai
 import type { LocationDetails } from '@/domain/saved/types';
 import { showToast } from '@/stores/useToastStore';
 
-import { describeSaveFailure } from '@/components/scan/savedActions';
+import { describeSaveFailure } from './savedActions';
 
 interface LocationDialogProps {
   initialDetails: LocationDetails;
