@@ -62,6 +62,7 @@ export const ideaDetail = {
     label: 'Price level',
     level: '{{level}} of 4',
     bill: 'Typical bill {{amount}}',
+    fee: 'About {{amount}} a visit',
     steps: {
       base: 'Usual level for this trade',
       cost: 'How costly the area is',
@@ -73,6 +74,8 @@ export const ideaDetail = {
       tooFewNote: 'We need {{minimum}} mapped competitors to judge this, so it changes nothing.',
       result: 'Level here',
       bill: 'Typical bill',
+      feeNote:
+        'Customers pay by the month. This is our planning fee of {{amount}}, spread over a month’s visits and adjusted for local spending.',
       billNote:
         'Our planning estimate of {{amount}}, adjusted for local spending. The map has no prices, so check a few menus or price tags nearby.',
     },

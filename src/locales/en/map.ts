@@ -14,6 +14,6 @@ export const map = {
   },
   sampleData: {
     title: 'Sample data',
-    message: 'These shops and places are made up. Do not plan a real shop with them.',
+    message: 'These shops and places are made up.',
   },
 } as const;

@@ -61,6 +61,12 @@ test('an unmapped town never reads as free of competition', async () => {
   expect(screen.getByText(/That does not mean there are none/)).toBeOnTheScreen();
 });
 
+test('a fee-based trade states its price per visit', async () => {
+  await openIdea(buildBusyScan(), 'gym');
+
+  expect(screen.getByText(/^About ₹\d+ a visit$/)).toBeOnTheScreen();
+});
+
 test('the closure tile opens its counts', async () => {
   await openIdea(buildScan({ competitors: buildCompetitors(40, { isSurveyed: true }) }));
 

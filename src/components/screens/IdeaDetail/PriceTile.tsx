@@ -16,6 +16,7 @@ export function PriceTile({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();
   const { basis, baseLevel, shopCount, brandedCount, typicalBill } = idea.working.price;
   const level = t('ideaDetail.price.level', { level: idea.priceLevel });
+  const { ticket, monthlyFee } = CATALOGUE[idea.id];
   const steps = [
     {
       label: t('ideaDetail.price.steps.base'),
@@ -37,9 +38,9 @@ export function PriceTile({ scan, idea }: IdeaScreenProps): ReactElement {
     {
       label: t('ideaDetail.price.steps.bill'),
       value: formatRupees(typicalBill),
-      explanation: t('ideaDetail.price.steps.billNote', {
-        amount: formatRupees(CATALOGUE[idea.id].ticket),
-      }),
+      explanation: monthlyFee
+        ? t('ideaDetail.price.steps.feeNote', { amount: formatRupees(monthlyFee) })
+        : t('ideaDetail.price.steps.billNote', { amount: formatRupees(ticket) }),
     },
   ];
   return (
@@ -53,7 +54,9 @@ export function PriceTile({ scan, idea }: IdeaScreenProps): ReactElement {
         </Text>
       }
       label={t('ideaDetail.price.label')}
-      detail={t('ideaDetail.price.bill', { amount: formatRupees(typicalBill) })}
+      detail={t(`ideaDetail.price.${monthlyFee ? 'fee' : 'bill'}`, {
+        amount: formatRupees(typicalBill),
+      })}
       basis={t(`ideaDetail.basis.${basis}`, { count: shopCount })}
       sheetTitle={t('ideaDetail.price.label')}
       steps={steps}

@@ -84,7 +84,7 @@ export function PeopleView({ scan }: { scan: ScanResult }): ReactElement {
             <StatTile
               key={kind}
               icon={icon}
-              label={t(`report.people.places.${kind}`)}
+              label={t(`report.people.places.${kind}`, { count: poiCounts[kind] ?? 0 })}
               value={
                 mapDataDate === null && !poiCounts[kind]
                   ? t('report.people.unknown')
