@@ -1,14 +1,15 @@
 /** Prints the ranked ideas of each saved `POST /scan` response as one line of JSON. */
 import { readFileSync } from 'node:fs';
 
+import mapValues from 'lodash/mapValues';
+import { z } from 'zod';
+
 import { rankIdeas } from '@/domain/ideas/rankIdeas';
 import type { ScanResult } from '@/domain/scan/types';
 import { t } from '@/services/i18n';
 import { headerSchema, TABLE_SCHEMAS } from '@/services/storage/scanSchema';
 import { describeReason } from '@/utils/describeReason';
 import { formatHours } from '@/utils/format';
-import mapValues from 'lodash/mapValues';
-import { z } from 'zod';
 
 import { exitWithError } from './lib/environment';
 

@@ -53,6 +53,14 @@ test('ideas for a subscriber, with filters', async ({ page }) => {
   await takeScreenshot(page, 'ideas-no-match');
 });
 
+test('high confidence, with every customer group', async ({ page }) => {
+  await startAsSubscriber(page);
+  await scanPin(page);
+  await openIdeas(page);
+  await openIdea(page, 'Photocopy and print');
+  await takeScreenshot(page, 'idea-detail-high-confidence');
+});
+
 test('medium confidence, with long names', async ({ page }) => {
   const name = 'Sri Venkateswara Institute of Higher Education and Research, North Campus';
   await patchScans(page, (scan) => ({

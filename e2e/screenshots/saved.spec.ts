@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { startAsSubscriber } from '../support/billing';
 import {
   EMPTY_SAVED_TEXT,
+  fillSavedList,
   getButton,
   getNearbyPin,
   getSavedCard,
@@ -77,13 +78,7 @@ test('saving, the limit and unreadable records', async ({ page }) => {
   await getButton(page, 'Save location').click();
   await takeScreenshot(page, 'save-dialog');
 
-  await page.evaluate((scanId) => {
-    const row = localStorage.getItem(`mauka:scan:${scanId}:entry`)!;
-    for (let index = 2; index <= 50; index++) {
-      const copy = row.replaceAll(scanId, `copy-${index}`).replace('Corner shop', `Shop ${index}`);
-      localStorage.setItem(`mauka:scan:copy-${index}:entry`, copy);
-    }
-  }, id);
+  await fillSavedList(page, id, 'Corner shop');
   await page.reload();
   await getButton(page, 'Save location').click();
   await takeScreenshot(page, 'save-limit');

@@ -58,3 +58,17 @@ export async function swipeLeft(card: Locator) {
   await mouse.move(x + 20, y + height / 2, { steps: 12 });
   await mouse.up();
 }
+
+/** Copies a saved place's index row until 50 are stored. The app sees them after a reload. */
+export async function fillSavedList(page: Page, scanId: string, label: string) {
+  await page.evaluate(
+    ({ scanId, label }) => {
+      const row = localStorage.getItem(`mauka:scan:${scanId}:entry`)!;
+      for (let index = 2; index <= 50; index++) {
+        const copy = row.replaceAll(scanId, `copy-${index}`).replace(label, `Shop ${index}`);
+        localStorage.setItem(`mauka:scan:copy-${index}:entry`, copy);
+      }
+    },
+    { scanId, label },
+  );
+}

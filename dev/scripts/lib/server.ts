@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { writeSampleMap } from '../../sampleData';
 import { getPythonPath, PROJECT_DIRECTORY, runPython, SERVER_DIRECTORY } from './environment';
 import { startProcess, waitUntilListening } from './processes';
+import { writeSampleMap } from '../../sampleData';
 
 const SAMPLE_MAP_PATH = path.join(PROJECT_DIRECTORY, '.cache', 'sample.osm');
 const UNLIMITED_REQUEST_RATE = '10000000';
