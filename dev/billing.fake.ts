@@ -1,6 +1,7 @@
+import { create } from 'zustand';
+
 import { type Billing, BillingError, type Entitlement, type Plan } from '@/services/billing';
 import { useEntitlementStore } from '@/stores/useEntitlementStore';
-import { create } from 'zustand';
 
 export const FAKE_BILLING_MODES = [
   'active',

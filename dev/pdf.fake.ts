@@ -1,5 +1,6 @@
-import type { PdfExporter } from '@/services/pdf';
 import noop from 'lodash/noop';
+
+import type { PdfExporter } from '@/services/pdf';
 
 const POLL_INTERVAL_MS = 200;
 
