@@ -1,10 +1,11 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { refreshEntitlement } from '@/stores/useEntitlementStore';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { FAKE_BILLING_MODES, type FakeBillingMode, useFakeBillingMode } from './billing.fake';
 

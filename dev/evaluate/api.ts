@@ -2,9 +2,10 @@ import { globSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import chunk from 'lodash/chunk';
+
 import type { LatLng } from '@/domain/geo/distance';
 import type { RadiusM, ScanResult } from '@/domain/scan/types';
-import chunk from 'lodash/chunk';
 
 import type { Site } from './sites';
 import { exitWithError, loadEnvironment } from '../scripts/lib/environment';

@@ -2,6 +2,12 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import meanBy from 'lodash/meanBy';
+import round from 'lodash/round';
+import sumBy from 'lodash/sumBy';
+
 import { CATALOGUE, type GroupValues, type Trade } from '@/domain/ideas/catalogue';
 import { type Catchment, measureCatchment } from '@/domain/ideas/catchment';
 import { type LocalClosure, measureClosure } from '@/domain/ideas/closure';
@@ -14,11 +20,6 @@ import { PLACE_CLASSES } from '@/domain/ideas/types';
 import { CATEGORIES } from '@/domain/scan/sectors';
 import type { Category } from '@/domain/scan/types';
 import { roundToSignificantDigits } from '@/utils/numbers';
-import groupBy from 'lodash/groupBy';
-import mapValues from 'lodash/mapValues';
-import meanBy from 'lodash/meanBy';
-import round from 'lodash/round';
-import sumBy from 'lodash/sumBy';
 
 import { mapConcurrently, runWithApi, scanSite } from './api';
 import { fitLogisticRegression } from './logisticRegression';

@@ -1,11 +1,12 @@
+import uniqBy from 'lodash/uniqBy';
+
 import { rankBrands } from '@/domain/franchise/rankBrands';
 import type { FranchiseData, Outlet } from '@/domain/franchise/types';
 import type { LatLng } from '@/domain/geo/distance';
 import { getMedian } from '@/domain/ideas/median';
-import { getMiddle } from '@/domain/money/projection';
+import { getMiddle } from '@/domain/range';
 import { formatMoney } from '@/utils/format';
 import { formatPercent } from '@/utils/numbers';
-import uniqBy from 'lodash/uniqBy';
 
 import { fetchScan, mapConcurrently } from './api';
 import { sampleByRegion, type Site } from './sites';

@@ -1,11 +1,12 @@
-import { CATALOGUE, IDEA_IDS } from '@/domain/ideas/catalogue';
-import { t } from '@/services/i18n';
-import { formatPercent } from '@/utils/numbers';
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import mean from 'lodash/mean';
 import meanBy from 'lodash/meanBy';
 import partition from 'lodash/partition';
+
+import { CATALOGUE, IDEA_IDS } from '@/domain/ideas/catalogue';
+import { t } from '@/services/i18n';
+import { formatPercent } from '@/utils/numbers';
 
 import { getAuc } from './auc';
 import { PIN_SHIFT_M, type SiteOutcome } from './outcomes';

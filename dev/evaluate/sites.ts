@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
 
+import groupBy from 'lodash/groupBy';
+
 import type { LatLng } from '@/domain/geo/distance';
 import type { Category } from '@/domain/scan/types';
-import groupBy from 'lodash/groupBy';
 
 import { getPythonPath, SERVER_DIRECTORY } from '../scripts/lib/environment';
 

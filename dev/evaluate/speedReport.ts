@@ -1,10 +1,11 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createProjection } from '@/domain/geo/distance';
-import type { ScanResult } from '@/domain/scan/types';
 import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
+
+import { createProjection } from '@/domain/geo/distance';
+import type { ScanResult } from '@/domain/scan/types';
 
 import { fetchScan } from './api';
 import type { Site } from './sites';

@@ -1,13 +1,14 @@
+import groupBy from 'lodash/groupBy';
+import intersectionBy from 'lodash/intersectionBy';
+import mean from 'lodash/mean';
+import meanBy from 'lodash/meanBy';
+
 import { getDistanceM } from '@/domain/geo/distance';
 import { CATALOGUE, IDEA_IDS } from '@/domain/ideas/catalogue';
 import type { ScanResult } from '@/domain/scan/types';
 import { findBestSpots, type SpotCandidate } from '@/domain/spots/findBestSpots';
 import { measureSites } from '@/domain/spots/sites';
 import { formatPercent } from '@/utils/numbers';
-import groupBy from 'lodash/groupBy';
-import intersectionBy from 'lodash/intersectionBy';
-import mean from 'lodash/mean';
-import meanBy from 'lodash/meanBy';
 
 import { fetchScan, mapConcurrently } from './api';
 import { sampleByRegion, type Site } from './sites';

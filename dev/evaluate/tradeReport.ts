@@ -1,3 +1,6 @@
+import maxBy from 'lodash/maxBy';
+import meanBy from 'lodash/meanBy';
+
 import {
   CATALOGUE,
   getMaxWalkIns,
@@ -9,8 +12,6 @@ import { getMedian } from '@/domain/ideas/median';
 import { t } from '@/services/i18n';
 import { formatMoney } from '@/utils/format';
 import { formatInteger, formatPercent } from '@/utils/numbers';
-import maxBy from 'lodash/maxBy';
-import meanBy from 'lodash/meanBy';
 
 import type { IdeaOutcome, SiteOutcome } from './outcomes';
 import { isFitSite } from './sites';

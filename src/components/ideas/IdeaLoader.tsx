@@ -1,14 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { PremiumGate } from '@/components/premium/PremiumGate';
+import { ScanLoader } from '@/components/scan/ScanLoader';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { rankIdeas } from '@/domain/ideas/rankIdeas';
 import type { Idea } from '@/domain/ideas/types';
 import type { ScanResult } from '@/domain/scan/types';
 import { useScanStore } from '@/stores/useScanStore';
-
-import { PremiumGate } from '@/components/premium/PremiumGate';
-import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
-import { ScanLoader } from '@/components/scan/ScanLoader';
 
 export interface IdeaScreenProps {
   scan: ScanResult;

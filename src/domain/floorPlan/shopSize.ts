@@ -1,8 +1,8 @@
 import { parseLength } from '@/domain/geo/parseLength';
 import { SQUARE_METRES_PER_SQUARE_FOOT, type UnitSystem } from '@/domain/geo/units';
 import { CATALOGUE, type IdeaId } from '@/domain/ideas/catalogue';
+import { getMiddle } from '@/domain/range';
 import type { ParseError } from '@/domain/text/parseNumber';
-import { getMiddle } from '@/domain/money/projection';
 
 import { getRequiredSize, TYPICAL_DEPTH_TO_WIDTH } from './generateFloorPlan';
 import type { ShopSize } from './types';

@@ -1,12 +1,13 @@
 import meanBy from 'lodash/meanBy';
 import round from 'lodash/round';
 
-import { CATALOGUE, type Range, type Trade } from '@/domain/ideas/catalogue';
+import { CATALOGUE, type Trade } from '@/domain/ideas/catalogue';
 import type { Idea } from '@/domain/ideas/types';
 import { WALK_IN_SPREAD } from '@/domain/ideas/walkIns';
 import { getDefaultInputs, getDefaultMargin, getDefaultRent } from '@/domain/money/defaults';
-import { getMiddle, projectMoney } from '@/domain/money/projection';
+import { projectMoney } from '@/domain/money/projection';
 import type { MoneyInputs, Projection } from '@/domain/money/types';
+import { getMiddle, type Range } from '@/domain/range';
 import type { ScanResult } from '@/domain/scan/types';
 
 import type { FranchiseBrand } from './types';

@@ -1,4 +1,4 @@
-import type { Range } from './catalogue';
+import type { Range } from '@/domain/range';
 
 export const BUDGET_BANDS = [
   'under1Lakh',
@@ -11,7 +11,7 @@ export const BUDGET_BANDS = [
 export type BudgetBand = (typeof BUDGET_BANDS)[number];
 
 /** Rupees; `min` is inclusive and `max` exclusive. */
-export const BUDGET_BAND_LIMITS: Record<BudgetBand, Range> = {
+const BUDGET_BAND_LIMITS: Record<BudgetBand, Range> = {
   under1Lakh: { min: 0, max: 100_000 },
   '1To5Lakh': { min: 100_000, max: 500_000 },
   '5To10Lakh': { min: 500_000, max: 1_000_000 },

@@ -1,4 +1,5 @@
 import { createProjection, type Projection } from '@/domain/geo/distance';
+import { getPoisWithBuffer, getShopsWithBuffer } from '@/domain/scan/buffer';
 import type { Competitor, Poi, PoiType, ScanResult } from '@/domain/scan/types';
 
 import type { CustomerGroup, GroupValues } from './catalogue';
@@ -29,13 +30,13 @@ const NEIGHBOUR_DECAY_EXPONENT = 4;
 /** Makes the neighbour weight average 1 over the catchment. */
 const NEIGHBOUR_WEIGHT_SCALE = 15;
 
-export interface Tally {
+interface Tally {
   count: number;
   /** The sum of the members' neighbour weights. */
   weight: number;
 }
 
-export interface PlaceTally {
+interface PlaceTally {
   group: CustomerGroup;
   /** The place with the highest headcount. */
   largest: Poi;
@@ -115,7 +116,7 @@ function findNearbyPois(
 ): { poi: Poi; distanceM: number }[] {
   const nearby: { poi: Poi; distanceM: number }[] = [];
   // A campus whose centre is beyond the scan radius can still have its edge in the catchment.
-  for (const poi of scan.pois.concat(scan.bufferPois)) {
+  for (const poi of getPoisWithBuffer(scan)) {
     const distanceM = getPoiDistanceM(projection, poi);
     if (distanceM <= CATCHMENT_RADIUS_M) nearby.push({ poi, distanceM });
   }
@@ -137,7 +138,7 @@ export function measureCatchment(scan: ScanResult): Catchment {
   for (const { poi, distanceM } of findNearbyPois(scan, projection)) {
     addPoi(catchment, poi, distanceM);
   }
-  for (const shop of scan.competitors.concat(scan.bufferCompetitors)) {
+  for (const shop of getShopsWithBuffer(scan)) {
     const distanceM = projection.getDistanceM(shop);
     if (distanceM <= CATCHMENT_RADIUS_M) addShop(catchment, shop, distanceM);
   }

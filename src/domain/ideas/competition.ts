@@ -6,7 +6,7 @@ import type { GapWorking, WeaknessWorking } from './types';
 
 export const NEUTRAL_SCORE = 50;
 /** Added to the expected and the mapped count, so that small counts give a gap near neutral. */
-export const GAP_PRIOR_COUNT = 3;
+const GAP_PRIOR_COUNT = 3;
 
 /** Below this many expected and mapped competitors together, a difference is chance. */
 const MIN_GAP_EVIDENCE_COUNT = 2;

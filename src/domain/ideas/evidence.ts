@@ -1,18 +1,19 @@
 import sortBy from 'lodash/sortBy';
 
 import { createProjection } from '@/domain/geo/distance';
+import { getPoisWithBuffer } from '@/domain/scan/buffer';
 import type { Competitor, Poi, ScanResult } from '@/domain/scan/types';
 
 import { getPoiDistanceM } from './people';
 import type { GroupEstimate, Idea } from './types';
 
-export type WithDistance<Place> = Place & { distanceM: number };
+type WithDistance<Place> = Place & { distanceM: number };
 
 /** Returns the group's source places, nearest first. */
 export function getSourcePlaces(scan: ScanResult, { poiIds }: GroupEstimate): WithDistance<Poi>[] {
   const projection = createProjection(scan);
   const ids = new Set(poiIds);
-  const places = [...scan.pois, ...scan.bufferPois]
+  const places = getPoisWithBuffer(scan)
     .filter(({ id }) => ids.has(id))
     .map((poi) => ({ ...poi, distanceM: getPoiDistanceM(projection, poi) }));
   return sortBy(places, 'distanceM');

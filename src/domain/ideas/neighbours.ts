@@ -17,7 +17,7 @@ const MAX_NEIGHBOUR_FACTOR = 6;
 /** A kind is listed when it raises the factor by about this share. */
 const MIN_LISTED_CONTRIBUTION = 0.05;
 
-export interface NeighbourEffect {
+interface NeighbourEffect {
   factor: number;
   /** The complements that raise `factor`, strongest first. */
   neighbours: NeighbourCount[];

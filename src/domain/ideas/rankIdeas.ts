@@ -22,17 +22,17 @@ import { estimateTradingHours } from './tradingHours';
 import type { Idea } from './types';
 import { estimateWalkIns } from './walkIns';
 
-export const FREE_IDEA_COUNT = 3;
+const FREE_IDEA_COUNT = 3;
 
 /** About a fifth of a typical site's customers, which farmland stays below. */
 const MIN_REAL_DEMAND = 18;
 
-export interface RankOptions {
+interface RankOptions {
   budgetBand?: BudgetBand | null;
 }
 
 /** What all ideas of one scan share, measured once. */
-interface Site {
+interface RankingContext {
   scan: ScanResult;
   catchment: Catchment;
   closure: LocalClosure;
@@ -61,10 +61,14 @@ function scoreFactors(
   };
 }
 
-function estimateIdea(id: IdeaId, site: Site, budgetBand: BudgetBand | null): UnrankedIdea {
-  const { scan, catchment, closure } = site;
+function estimateIdea(
+  id: IdeaId,
+  context: RankingContext,
+  budgetBand: BudgetBand | null,
+): UnrankedIdea {
+  const { scan, catchment, closure } = context;
   const trade = CATALOGUE[id];
-  const competitors = site.competitorsByCategory[trade.category] ?? [];
+  const competitors = context.competitorsByCategory[trade.category] ?? [];
   const demand = estimateDemand(trade, catchment, scan.spendingIndex);
   const { working: walkIns, ...walkInRange } = estimateWalkIns(trade, catchment, demand);
   const working: Idea['working'] = {
@@ -102,13 +106,13 @@ function estimateIdea(id: IdeaId, site: Site, budgetBand: BudgetBand | null): Un
  * set here, so filtering the result by category unlocks nothing.
  */
 export function rankIdeas(scan: ScanResult, { budgetBand = null }: RankOptions = {}): Idea[] {
-  const site: Site = {
+  const context: RankingContext = {
     scan,
     catchment: measureCatchment(scan),
     closure: measureClosure(scan),
     competitorsByCategory: groupBy(scan.competitors, ({ category }) => category),
   };
-  return IDEA_IDS.map((id) => estimateIdea(id, site, budgetBand))
+  return IDEA_IDS.map((id) => estimateIdea(id, context, budgetBand))
     .filter(({ setupMin }) => budgetBand === null || isInBudgetBand(setupMin, budgetBand))
     .sort((a, b) => getScore(b.factors) - getScore(a.factors))
     .map((idea, index) => ({ ...idea, rank: index + 1, premium: index >= FREE_IDEA_COUNT }));

@@ -1,12 +1,13 @@
+import type { Range } from '@/domain/range';
 import type { Category, OpeningHours } from '@/domain/scan/types';
 
 import type { BudgetBand } from './budget';
-import type { CustomerGroup, IdeaId, PriceLevel, Range } from './catalogue';
+import type { CustomerGroup, IdeaId, PriceLevel } from './catalogue';
 
 export type Confidence = 'low' | 'medium' | 'high';
 
 /** Whether a figure comes from this scan's shops or from the catalogue. */
-export type Basis = 'local' | 'typical';
+type Basis = 'local' | 'typical';
 
 export type Factor = 'demand' | 'gap' | 'weakness' | 'budgetFit';
 
@@ -23,7 +24,7 @@ export const PLACE_CLASSES = [
   'mall',
 ] as const;
 
-/** A type of point of interest that draws or signals custom. */
+/** A type of point of interest that attracts or indicates customers. */
 export type PlaceClass = (typeof PLACE_CLASSES)[number];
 
 export type NeighbourKind = Category | PlaceClass;

@@ -1,5 +1,7 @@
 import clamp from 'lodash/clamp';
 
+import { getMiddle } from '@/domain/range';
+
 import { getMaxWalkIns, getTypicalWalkIns, type Trade } from './catalogue';
 import type { Catchment } from './catchment';
 import { getGapScore, measureGap } from './competition';
@@ -42,7 +44,7 @@ function getWorking(trade: Trade, catchment: Catchment, demand: DemandWorking): 
   const neighbourFactor = demand.neighbourFactor ** DAMPING_EXPONENT;
 
   const unlimited =
-    getTypicalSiteWalkIns(trade) *
+    getMiddle(getTypicalWalkIns(trade)) *
     crowdRatio *
     densityFactor *
     competitionFactor *
@@ -64,14 +66,9 @@ function getWorking(trade: Trade, catchment: Catchment, demand: DemandWorking): 
   };
 }
 
-function getTypicalSiteWalkIns(trade: Trade): number {
-  const { min, max } = getTypicalWalkIns(trade);
-  return (min + max) / 2;
-}
-
 function splitByGroup(trade: Trade, catchment: Catchment, working: WalkInWorking): GroupEstimate[] {
   const walkInsPerCustomer =
-    getTypicalSiteWalkIns(trade) / getWeightedCustomers(trade, FITTED.typicalPeople);
+    getMiddle(getTypicalWalkIns(trade)) / getWeightedCustomers(trade, FITTED.typicalPeople);
   const localFactor =
     working.densityFactor *
     working.competitionFactor *

@@ -2,9 +2,9 @@ import round from 'lodash/round';
 
 import { CATALOGUE, type LoanKind, type Trade } from '@/domain/ideas/catalogue';
 import type { Idea } from '@/domain/ideas/types';
+import { getMiddle } from '@/domain/range';
 import type { AreaTier, ScanResult } from '@/domain/scan/types';
 
-import { getMiddle } from './projection';
 import type { MoneyInputs } from './types';
 
 type Area = Pick<ScanResult, 'areaTier' | 'costIndex'>;

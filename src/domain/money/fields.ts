@@ -8,6 +8,7 @@ import {
   parsePercentage,
   type ParseResult,
 } from '@/domain/text/parseNumber';
+
 import type { MoneyInputs } from './types';
 
 export type MoneyField = keyof MoneyInputs;

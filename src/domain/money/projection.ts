@@ -1,5 +1,6 @@
-import { CATALOGUE, type Range } from '@/domain/ideas/catalogue';
+import { CATALOGUE } from '@/domain/ideas/catalogue';
 import type { Idea } from '@/domain/ideas/types';
+import { getMiddle } from '@/domain/range';
 
 import type { CashFlowMonth, MoneyInputs, Projection, Scenario, SiteEstimates } from './types';
 
@@ -17,10 +18,6 @@ function toDecimal(value: number): number {
 
 function toRupees(amount: number): number {
   return Math.round(toDecimal(amount));
-}
-
-export function getMiddle({ min, max }: Range): number {
-  return (min + max) / 2;
 }
 
 function getFixedCosts({ rent, staff, salary }: MoneyInputs): number {

@@ -1,4 +1,4 @@
-import type { Range } from '@/domain/ideas/catalogue';
+import type { Range } from '@/domain/range';
 
 /** The figures that the user can edit. Amounts are rupees. */
 export interface MoneyInputs {

@@ -1,10 +1,10 @@
 import KDBush from 'kdbush';
 import orderBy from 'lodash/orderBy';
 
+import { getPoisWithBuffer, getShopsWithBuffer } from './buffer';
 import { createLandmarkFinder, type Landmark } from './landmarks';
 import type { ScanResult } from './types';
 import { createProjection, getDistanceM, type LatLng, type Projection } from '../geo/distance';
-import { getPoisWithBuffer, getShopsWithBuffer } from './buffer';
 
 export const ZONE_RADIUS_M = 150;
 

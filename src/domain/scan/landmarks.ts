@@ -1,8 +1,8 @@
 import minBy from 'lodash/minBy';
 
+import { getPoisWithBuffer } from './buffer';
 import type { PoiType, ScanResult } from './types';
 import { createProjection, type LatLng } from '../geo/distance';
-import { getPoisWithBuffer } from './buffer';
 
 export interface Landmark extends LatLng {
   name: string;

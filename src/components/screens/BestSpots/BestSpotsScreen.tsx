@@ -3,8 +3,15 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 import { MapSheetScrollView } from '@/components/map/MapSheetContent';
 import { MapSheetLayout } from '@/components/map/MapSheetLayout';
+import { PremiumGate } from '@/components/premium/PremiumGate';
+import { CompetitorLegend } from '@/components/spots/CompetitorLegend';
+import { ScanSpotButton } from '@/components/spots/ScanSpotButton';
+import { SpotDetails } from '@/components/spots/SpotDetails';
+import { SpotPicker } from '@/components/spots/SpotPicker';
+import { useSpotSelection } from '@/components/spots/useSpotSelection';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { SampleDataBadge } from '@/components/ui/SampleDataNotice';
@@ -12,14 +19,6 @@ import { Screen } from '@/components/ui/Screen';
 import { CATALOGUE } from '@/domain/ideas/catalogue';
 import { findBestSpots } from '@/domain/spots/findBestSpots';
 import { describeIdeaInArea } from '@/utils/describeIdea';
-
-import { CompetitorLegend } from '@/components/spots/CompetitorLegend';
-import { ScanSpotButton } from '@/components/spots/ScanSpotButton';
-import { SpotDetails } from '@/components/spots/SpotDetails';
-import { SpotPicker } from '@/components/spots/SpotPicker';
-import { useSpotSelection } from '@/components/spots/useSpotSelection';
-import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
-import { PremiumGate } from '@/components/premium/PremiumGate';
 
 function BestSpots({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -10,7 +11,6 @@ import { describeIdeaInArea } from '@/utils/describeIdea';
 
 import { StepList } from './StepList';
 import { SupplierList } from './SupplierList';
-import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 type ChecklistView = 'steps' | 'suppliers';
 

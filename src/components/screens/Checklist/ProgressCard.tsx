@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,7 +11,6 @@ import type { Step } from '@/domain/checklist/steps';
 import type { IdeaId } from '@/domain/ideas/catalogue';
 
 import { describeStep } from './describeStep';
-import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 
 interface ProgressCardProps {
   ideaId: IdeaId;

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { openStoredScan } from '@/components/scan/savedActions';
+import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { getEntryLabel } from '@/domain/saved/entries';
 import type { ScanEntry } from '@/domain/saved/types';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
-
-import { openStoredScan } from '@/components/scan/savedActions';
-import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
 
 /** The locations' names, aligned with the cells of `CompareRow`. Each opens its report. */
 export function ColumnHeaders({ entries }: { entries: ScanEntry[] }): ReactElement {

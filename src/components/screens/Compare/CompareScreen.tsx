@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PremiumGate } from '@/components/premium/PremiumGate';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -18,7 +19,6 @@ import { getScanQueryOptions } from '@/hooks/useScan';
 import { useScanIndexStore } from '@/stores/useScanIndexStore';
 
 import { Comparison } from './Comparison';
-import { PremiumGate } from '@/components/premium/PremiumGate';
 
 interface LoadedScans {
   scans: ScanResult[];

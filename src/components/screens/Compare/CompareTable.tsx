@@ -2,6 +2,7 @@ import times from 'lodash/times';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Text } from '@/components/ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
@@ -17,7 +18,6 @@ import { useFormatDensity } from '@/hooks/useFormatDensity';
 import { formatEstimate, formatInteger } from '@/utils/numbers';
 
 import { CompareGroup, CompareRow } from './CompareRow';
-import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 
 function Figure({ value, detail }: { value: string; detail?: string }): ReactElement {
   return (

@@ -3,6 +3,8 @@ import { type ReactElement, useCallback, useDeferredValue, useState } from 'reac
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IdeaLoader } from '@/components/ideas/IdeaLoader';
+import { PremiumGate } from '@/components/premium/PremiumGate';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -15,8 +17,6 @@ import type { IdeaId } from '@/domain/ideas/catalogue';
 import { useSettingsStore } from '@/stores/useSettingsStore';
 import { formatLength } from '@/utils/format';
 
-import { IdeaLoader } from '@/components/ideas/IdeaLoader';
-import { PremiumGate } from '@/components/premium/PremiumGate';
 import { FloorPlanResult } from './FloorPlanResult';
 
 const SIDES = ['width', 'depth'] as const;

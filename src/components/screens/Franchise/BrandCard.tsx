@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 import { Badge } from '@/components/ui/Badge';
 import { PressableCard } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
@@ -18,7 +19,6 @@ import { getBrandPath } from '@/utils/navigation';
 
 import { formatPayback } from './formatPayback';
 import { VERDICT_STYLES } from './verdictStyles';
-import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 
 function Figures({ estimate }: { estimate: BrandEstimate }): ReactElement {
   const { t } = useTranslation();

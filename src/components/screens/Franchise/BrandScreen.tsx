@@ -2,7 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PremiumGate } from '@/components/premium/PremiumGate';
+import { ScanLoader } from '@/components/scan/ScanLoader';
 import { Header } from '@/components/ui/Header';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { splitAddress } from '@/domain/scan/address';
@@ -11,9 +14,6 @@ import { useRankedBrands } from '@/hooks/useRankedBrands';
 
 import { BrandViews } from './BrandViews';
 import { PendingState } from './PendingState';
-import { PremiumGate } from '@/components/premium/PremiumGate';
-import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
-import { ScanLoader } from '@/components/scan/ScanLoader';
 
 function Brand({ scan }: { scan: ScanResult }): ReactElement {
   const { t } = useTranslation();

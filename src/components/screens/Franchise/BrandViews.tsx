@@ -3,6 +3,9 @@ import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type MapSheetHandle, MapSheetLayout } from '@/components/map/MapSheetLayout';
+import { CompetitorLegend } from '@/components/spots/CompetitorLegend';
+import { ScanSpotButton } from '@/components/spots/ScanSpotButton';
+import { useSpotSelection } from '@/components/spots/useSpotSelection';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { findBrandSites } from '@/domain/franchise/findBrandSites';
@@ -15,9 +18,6 @@ import { SitesView } from './SitesView';
 import { TerritoryView } from './TerritoryView';
 import type { BrandViewProps } from './types';
 import { useSweepMap } from './useSweepMap';
-import { CompetitorLegend } from '@/components/spots/CompetitorLegend';
-import { ScanSpotButton } from '@/components/spots/ScanSpotButton';
-import { useSpotSelection } from '@/components/spots/useSpotSelection';
 
 const VIEWS = ['territory', 'payback', 'sites'] as const;
 

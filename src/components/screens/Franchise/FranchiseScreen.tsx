@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LockedState } from '@/components/premium/LockedState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -16,7 +17,6 @@ import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { BrandList } from './BrandList';
 import { LocationPicker } from './LocationPicker';
 import { type FranchiseScan, useFranchiseScan } from './useFranchiseScan';
-import { LockedState } from '@/components/premium/LockedState';
 
 function LockedTab(): ReactElement {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -16,7 +17,6 @@ import { getEntryLabel } from '@/domain/saved/entries';
 import { formatDate } from '@/utils/format';
 
 import type { FranchiseScan } from './useFranchiseScan';
-import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
 
 /** Names the place that brands are ranked for, and offers the saved and recent scans. */
 export function LocationPicker({

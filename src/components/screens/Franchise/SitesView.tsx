@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MapSheetScrollView } from '@/components/map/MapSheetContent';
+import { SpotDetails } from '@/components/spots/SpotDetails';
+import { SpotPicker } from '@/components/spots/SpotPicker';
+import type { SpotSelection } from '@/components/spots/useSpotSelection';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { getDistanceM, type LatLng } from '@/domain/geo/distance';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 
 import type { BrandViewProps } from './types';
-import { SpotDetails } from '@/components/spots/SpotDetails';
-import { SpotPicker } from '@/components/spots/SpotPicker';
-import type { SpotSelection } from '@/components/spots/useSpotSelection';
 
 function ClearanceNotice({
   rankedBrand,

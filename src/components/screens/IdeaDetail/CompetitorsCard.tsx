@@ -3,6 +3,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
+import { getCompetitorListing } from '@/components/ideas/placeListing';
 import { AreaMap } from '@/components/map/AreaMap';
 import { Card } from '@/components/ui/Card';
 import { DividedRows } from '@/components/ui/DividedRows';
@@ -10,9 +12,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { getIdeaPlacesPath } from '@/utils/navigation';
-
-import { getCompetitorListing } from '@/components/ideas/placeListing';
-import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 const NEAREST_COUNT = 3;
 

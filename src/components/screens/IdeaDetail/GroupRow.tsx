@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { GroupDot } from '@/components/ideas/GroupDot';
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { GroupEstimate } from '@/domain/ideas/types';
 import { describeSourcePlaces, formatWalkIns } from '@/utils/describeIdea';
 import { getIdeaPlacesPath } from '@/utils/navigation';
-
-import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 interface GroupRowProps extends IdeaScreenProps {
   estimate: GroupEstimate;

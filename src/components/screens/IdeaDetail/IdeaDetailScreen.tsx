@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 import { NoDemandNotice } from '@/components/ideas/NoDemandNotice';
 import { Button } from '@/components/ui/Button';
 import { EstimatesNote } from '@/components/ui/EstimatesNote';
@@ -26,7 +27,6 @@ import { PreparationCard } from './PreparationCard';
 import { PriceTile } from './PriceTile';
 import { ScoreCard } from './ScoreCard';
 import { WalkInsCard } from './WalkInsCard';
-import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 function Actions({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
@@ -16,8 +17,6 @@ import { useIsPremium } from '@/hooks/useIsPremium';
 import { requirePremium } from '@/stores/premiumGate';
 import { formatMoneyRange } from '@/utils/format';
 import { getIdeaPath } from '@/utils/navigation';
-
-import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 export function PreparationCard({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 import { Text } from '@/components/ui/Text';
 import { CATALOGUE } from '@/domain/ideas/catalogue';
 import { MIN_SHOPS_FOR_PRICE } from '@/domain/ideas/price';
@@ -8,7 +9,6 @@ import { formatRupees } from '@/utils/format';
 import { formatPercent } from '@/utils/numbers';
 
 import { ExplainedTile } from './ExplainedTile';
-import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 const MAX_PRICE_LEVEL = 4;
 

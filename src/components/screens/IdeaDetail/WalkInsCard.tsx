@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ConfidenceBadge } from '@/components/ideas/ConfidenceBadge';
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { WorkingDisclosure, WorkingSteps } from '@/components/ui/Working';
@@ -15,8 +17,6 @@ import { useColors } from '@/hooks/useTheme';
 
 import { GroupRow } from './GroupRow';
 import { getWalkInSteps } from './walkInSteps';
-import { ConfidenceBadge } from '@/components/ideas/ConfidenceBadge';
-import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 function GroupBar({ estimates }: { estimates: GroupEstimate[] }): ReactElement {
   const colors = useColors();

@@ -3,6 +3,12 @@ import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
+import {
+  getCompetitorListing,
+  getGroupListing,
+  type ListedPlace,
+} from '@/components/ideas/placeListing';
 import { MapSheetList } from '@/components/map/MapSheetContent';
 import { type MapSheetHandle, MapSheetLayout } from '@/components/map/MapSheetLayout';
 import { Card } from '@/components/ui/Card';
@@ -13,13 +19,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import type { PlaceFilter } from '@/utils/navigation';
-
-import {
-  getCompetitorListing,
-  getGroupListing,
-  type ListedPlace,
-} from '@/components/ideas/placeListing';
-import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 const AT_PIN_DISTANCE_M = 10;
 

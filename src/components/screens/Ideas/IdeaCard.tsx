@@ -3,6 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ConfidenceBadge } from '@/components/ideas/ConfidenceBadge';
+import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 import { PressableCard } from '@/components/ui/Card';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Text } from '@/components/ui/Text';
@@ -10,9 +12,6 @@ import type { Idea } from '@/domain/ideas/types';
 import { describeReason } from '@/utils/describeReason';
 import { formatMoneyRange } from '@/utils/format';
 import { getIdeaPath } from '@/utils/navigation';
-
-import { ConfidenceBadge } from '@/components/ideas/ConfidenceBadge';
-import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 
 interface IdeaCardProps {
   scanId: string;

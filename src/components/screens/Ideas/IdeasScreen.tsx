@@ -3,6 +3,7 @@ import Trees from 'lucide-react-native/icons/trees';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScanLoader } from '@/components/scan/ScanLoader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +14,6 @@ import { useHasRealDemand, useRankedIdeas } from '@/hooks/useRankedIdeas';
 
 import { IdeaList } from './IdeaList';
 import { SectorFilter } from './SectorFilter';
-import { ScanLoader } from '@/components/scan/ScanLoader';
 
 function Ideas({ scan }: { scan: ScanResult }): ReactElement {
   const { t } = useTranslation();

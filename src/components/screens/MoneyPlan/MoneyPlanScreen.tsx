@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -10,7 +11,6 @@ import { getMoneyStore } from '@/stores/moneyStore';
 import { describeIdeaInArea } from '@/utils/describeIdea';
 
 import { PlanEditor } from './PlanEditor';
-import { IdeaLoader, type IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 function MoneyPlan({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 import { EstimatesNote } from '@/components/ui/EstimatesNote';
 import { Notice } from '@/components/ui/Notice';
 import { SampleDataNotice } from '@/components/ui/SampleDataNotice';
@@ -20,7 +21,6 @@ import { LoanSchemes } from './LoanSchemes';
 import { NumbersForm } from './NumbersForm';
 import { PinnedResult } from './PinnedResult';
 import { ResultCards } from './ResultCards';
-import type { IdeaScreenProps } from '@/components/ideas/IdeaLoader';
 
 /** The scroll offset at which the profit figure starts to leave the screen. */
 const PIN_RESULT_OFFSET = 56;

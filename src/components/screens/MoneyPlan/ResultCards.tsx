@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
+import { ConfidenceBadge } from '@/components/ideas/ConfidenceBadge';
 import { Card } from '@/components/ui/Card';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,6 @@ import { formatMoneyRange } from '@/utils/format';
 
 import { CustomersNeeded } from './CustomersNeeded';
 import { ProfitRange } from './ProfitRange';
-import { ConfidenceBadge } from '@/components/ideas/ConfidenceBadge';
 
 // Longer figures are set smaller, so that the cards keep their height while the user types.
 const MAX_LARGE_PROFIT_LENGTH = 15;

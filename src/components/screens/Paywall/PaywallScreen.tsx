@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
+import { Paywall } from '@/components/premium/Paywall';
 import { discardPendingAction, runPendingAction } from '@/stores/premiumGate';
 import { goBack } from '@/utils/navigation';
-
-import { Paywall } from '@/components/premium/Paywall';
 
 function returnToFeature(): void {
   goBack();

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
+import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
 import { Badge } from '@/components/ui/Badge';
 import { Divider } from '@/components/ui/Divider';
 import { ScoreRing } from '@/components/ui/ScoreRing';
@@ -11,9 +13,6 @@ import type { ScanEntry, ScanSummary } from '@/domain/saved/types';
 import { splitAddress } from '@/domain/scan/address';
 import { useFormatDistance } from '@/hooks/useFormatDistance';
 import { formatDate } from '@/utils/format';
-
-import { ScanThumbnail } from '@/components/scan/ScanThumbnail';
-import { IdeaIconTile } from '@/components/ideas/IdeaIconTile';
 
 function BestIdea({ bestIdea }: Pick<ScanSummary, 'bestIdea'>): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { LocationDialog } from '@/components/scan/LocationDialog';
+import { deleteWithUndo } from '@/components/scan/savedActions';
 import { getEntryLabel } from '@/domain/saved/entries';
 import type { ScanEntry } from '@/domain/saved/types';
 import { saveLocation } from '@/stores/savedLocations';
-
-import { LocationDialog } from '@/components/scan/LocationDialog';
-import { deleteWithUndo } from '@/components/scan/savedActions';
 
 /** Saves, renames or deletes an entry of the list. */
 export function EntryDialog({

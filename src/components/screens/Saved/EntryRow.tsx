@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { twJoin } from 'tailwind-merge';
 
+import { deleteWithUndo, openStoredScan } from '@/components/scan/savedActions';
 import { PressableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,7 +18,6 @@ import type { ScanEntry } from '@/domain/saved/types';
 import { useColors } from '@/hooks/useTheme';
 
 import { EntryContent } from './EntryContent';
-import { deleteWithUndo, openStoredScan } from '@/components/scan/savedActions';
 
 interface SwipeActionProps {
   icon: LucideIcon;

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { deleteWithUndo, openStoredScan } from '@/components/scan/savedActions';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { isAtSavedLimit, MAX_SAVED_LOCATIONS } from '@/domain/saved/entries';
 import { loadScanIndex, useScanIndexStore } from '@/stores/useScanIndexStore';
-
-import { deleteWithUndo, openStoredScan } from '@/components/scan/savedActions';
 
 function UnreadableEntryCard({ scanId }: { scanId: string }): ReactElement {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AreaMap } from '@/components/map/AreaMap';
+import { ScanButton } from '@/components/scan/ScanButton';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SHADOWS } from '@/constants/shadows';
@@ -20,7 +21,6 @@ import { useScanStore } from '@/stores/useScanStore';
 import { LocateButton } from './LocateButton';
 import { hasLocationNotice, LocationNotice } from './LocationNotice';
 import { PinAddress } from './PinAddress';
-import { ScanButton } from '@/components/scan/ScanButton';
 import { SEARCH_LINK_HEIGHT, SearchLink } from './SearchLink';
 
 const SEARCH_MARGIN = 12;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ActiveSubscriptionCard } from '@/components/premium/ActiveSubscriptionCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,8 +13,6 @@ import { useIsPremium } from '@/hooks/useIsPremium';
 import { hasPassed } from '@/services/billing';
 import { useEntitlementStore } from '@/stores/useEntitlementStore';
 import { formatDate } from '@/utils/format';
-
-import { ActiveSubscriptionCard } from '@/components/premium/ActiveSubscriptionCard';
 
 export function SubscriptionCard(): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,12 @@
+import type { Range } from '@/domain/range';
+
 import { DAILY_NEEDS_IDEAS } from './dailyNeeds';
 import { EATERIES_IDEAS } from './eateries';
 import { GOODS_AND_SERVICES_IDEAS } from './goodsAndServices';
 import { HEALTH_AND_LEARNING_IDEAS } from './healthAndLearning';
 import { PERSONAL_IDEAS } from './personal';
 import { STREET_FOOD_IDEAS } from './streetFood';
-import type { Range, Trade } from './types';
+import type { Trade } from './types';
 
 export * from './types';
 

@@ -1,3 +1,4 @@
+import type { Range } from '@/domain/range';
 import type { Category, OpeningHours } from '@/domain/scan/types';
 
 export const CUSTOMER_GROUPS = ['students', 'officeWorkers', 'families', 'commuters'] as const;
@@ -5,11 +6,6 @@ export const CUSTOMER_GROUPS = ['students', 'officeWorkers', 'families', 'commut
 export type CustomerGroup = (typeof CUSTOMER_GROUPS)[number];
 
 export type GroupValues = Record<CustomerGroup, number>;
-
-export interface Range {
-  min: number;
-  max: number;
-}
 
 /** `upperFloor` also covers a house on a side street, which rents at a similar rate. */
 export type Premises = 'cart' | 'home' | 'shop' | 'upperFloor';
