@@ -132,8 +132,7 @@ export const money = {
       'Each month adds its revenue less its costs. Break-even is the first month with cash of ₹0 or more.',
     lowBreakEven: 'Break-even at the low end',
     lowBreakEvenNote: 'The same steps with {{walkIns}} walk-ins a day.',
-    rounding:
-      'Each amount is rounded to the rupee. The top of the page rounds them further. The confidence badge is for the walk-ins only.',
+    rounding: 'Each amount is rounded to the rupee. The top of the page rounds them further.',
   },
   export: {
     action: 'Export PDF',

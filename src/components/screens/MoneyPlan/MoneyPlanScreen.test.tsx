@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
 import type { IdeaId } from '@/domain/ideas/catalogue';
+import { rankIdeas } from '@/domain/ideas/rankIdeas';
 import type { ScanResult } from '@/domain/scan/types';
 import { useLoanTablesStore } from '@/stores/useLoanTablesStore';
 import { restartApp, seedScan, seedStoredScan, seedSubscription } from '@/testing/appState';
@@ -121,6 +122,14 @@ describe('the form', () => {
     await pressButton('Show the working');
 
     expect(screen.getByText(/^₹12,345 rent \+/)).toBeOnTheScreen();
+  });
+
+  test('a profit is never labelled high confidence', async () => {
+    const idea = rankIdeas(SCAN).find(({ confidence }) => confidence === 'high')!;
+
+    await openPlan(SCAN, idea.id);
+
+    expect(screen.queryByText(/confidence/)).toBeNull();
   });
 
   test('a scan with no demand gets a warning and low confidence', async () => {

@@ -52,7 +52,8 @@ export function ResultCards({ idea, confidence, plan }: ResultCardsProps): React
           <Text variant="label" className="shrink">
             {t('money.profit')}
           </Text>
-          <ConfidenceBadge confidence={confidence} />
+          {/* Well-mapped walk-ins do not verify the margins and rents behind a profit. */}
+          {confidence !== 'high' && <ConfidenceBadge confidence={confidence} />}
         </View>
         {projection ? (
           <Profit projection={projection} />
