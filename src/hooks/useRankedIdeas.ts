@@ -11,7 +11,11 @@ export function useRankedIdeas(scan: ScanResult): Idea[] {
   return useMemo(() => rankIdeas(scan, { budgetBand }), [scan, budgetBand]);
 }
 
-/** False where no idea of any budget has real demand, so that no score or rank is shown. */
-export function useHasRealDemand(scan: ScanResult): boolean {
-  return useMemo(() => hasRealDemand(rankIdeas(scan)), [scan]);
+/**
+ * False where no idea of any budget has real demand, so that no score or rank is shown. Demand does
+ * not depend on the budget, so the scan is ranked again only when none of `rankedIdeas` has any.
+ */
+export function useHasRealDemand(scan: ScanResult, rankedIdeas: Idea[]): boolean {
+  const hasKnownDemand = hasRealDemand(rankedIdeas);
+  return useMemo(() => hasKnownDemand || hasRealDemand(rankIdeas(scan)), [scan, hasKnownDemand]);
 }

@@ -53,7 +53,7 @@ function Actions({ scan, idea }: IdeaScreenProps): ReactElement {
 
 function IdeaDetail({ scan, idea }: IdeaScreenProps): ReactElement {
   const { t } = useTranslation();
-  const hasDemand = useHasRealDemand(scan);
+  const hasDemand = useHasRealDemand(scan, [idea]);
   const { area } = splitAddress(scan.address);
   const rankKey = idea.working.budgetBand ? 'ideaDetail.rankInBudget' : 'ideaDetail.rankIn';
   return (

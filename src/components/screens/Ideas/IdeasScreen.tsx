@@ -19,7 +19,7 @@ function Ideas({ scan }: { scan: ScanResult }): ReactElement {
   const { t } = useTranslation();
   const formatDistance = useFormatDistance();
   const ideas = useRankedIdeas(scan);
-  const hasDemand = useHasRealDemand(scan);
+  const hasDemand = useHasRealDemand(scan, ideas);
   return (
     <Screen>
       <Header
