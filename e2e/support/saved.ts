@@ -2,13 +2,13 @@ import type { Locator, Page } from '@playwright/test';
 
 import { METRO_PIN, scanPin } from './scan';
 import { expect } from './test';
-import type { LatLng } from '../../src/domain/geo/distance';
+import { type LatLng, METRES_PER_DEGREE } from '../../src/domain/geo/distance';
 
 export const EMPTY_SAVED_TEXT = 'No saved places yet — scan one.';
 
 /** Returns a pin `northM` metres north of `METRO_PIN`. */
 export function getNearbyPin(northM: number): LatLng {
-  return { ...METRO_PIN, lat: Number((METRO_PIN.lat + northM / 111_195).toFixed(4)) };
+  return { ...METRO_PIN, lat: Number((METRO_PIN.lat + northM / METRES_PER_DEGREE).toFixed(4)) };
 }
 
 export const getButton = (page: Page, name: string) =>

@@ -36,7 +36,7 @@ export function getCompetitorListing(
   const places = getIdeaCompetitors(scan, idea).map((competitor) => ({
     ...toShopDot(competitor),
     distanceM: competitor.distanceM,
-    name: competitor.name || t('ideaDetail.places.unnamed', { noun: getNoun(1) }),
+    name: competitor.name || t('report.competitors.unnamed', { noun: getNoun(1) }),
     detail: competitor.hours ? formatHours(competitor.hours) : undefined,
   }));
   const count = places.length;

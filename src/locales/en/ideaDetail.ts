@@ -163,7 +163,6 @@ export const ideaDetail = {
     headcountNote: 'Headcounts are assumed from each place’s type and size.',
     residentsNote: 'Residents come from the population estimate, not from these buildings.',
     headcount: '{{type}} · about {{people}} people',
-    unnamed: 'Unnamed {{noun}}',
     noName: 'No name on the map',
   },
 } as const;
